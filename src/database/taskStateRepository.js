@@ -1,0 +1,14 @@
+import { createLocalVersion } from './localVersion';
+import { upsertRow } from './rowWriters';
+
+/** Returns `{ [taskId]: status }`. A task without a row is open. */
+export function getTaskStatuses(database) {
+  const rows = database.getAll('SELECT taskId, status FROM taskState');
+  return Object.fromEntries(rows.map((row) => [row.taskId, row.status]));
+}
+
+/** Writes one task's status. Call it inside a transaction. */
+export function writeTaskStatus(database, taskId, status, now) {
+  const completedAt = status === 'done' ? now.toISOString() : null;
+  upsertRow(database, 'taskState', { taskId, status, completedAt, ...createLocalVersion(database, now) });
+}

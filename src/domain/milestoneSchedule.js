@@ -1,0 +1,35 @@
+import { addDaysToDate, countDaysBetween, DAYS_PER_WEEK } from './calendarDate';
+import { getWeekStartDate } from './gestationalAge';
+import { getPlanningDates } from './planningDates';
+import { getAnchor } from './taskSchedule';
+
+/**
+ * Returns the milestones with `date`, `weekStartDate` and `isProvisional`, earliest first. Pregnancy
+ * milestones after a recorded birth are left out.
+ */
+export function scheduleMilestones(milestones, profile) {
+  if (!profile.dueDate || profile.hasPregnancyEnded) return [];
+  const planningDates = getPlanningDates(profile);
+
+  return milestones
+    .map((milestone) => {
+      const { anchorDate, isProvisional } = getAnchor(milestone, profile);
+      const date = planningDates[milestone.dateId] ?? getWeekStartDate(anchorDate, milestone.week);
+      const weekOffset = Math.floor(countDaysBetween(anchorDate, date) / DAYS_PER_WEEK);
+      const weekStartDate = addDaysToDate(anchorDate, weekOffset * DAYS_PER_WEEK);
+      return { ...milestone, date, weekStartDate, isProvisional };
+    })
+    .filter(
+      ({ windowAnchor, date }) =>
+        windowAnchor === 'birthDate' || !profile.birthDate || date < profile.birthDate,
+    )
+    .sort((first, second) => first.date.localeCompare(second.date));
+}
+
+/** Returns the milestones of the current week. A provisional one is not current: the baby is not born yet. */
+export function getCurrentMilestones(scheduledMilestones, today) {
+  return scheduledMilestones.filter(
+    ({ weekStartDate, isProvisional }) =>
+      !isProvisional && today >= weekStartDate && today < addDaysToDate(weekStartDate, DAYS_PER_WEEK),
+  );
+}

@@ -1,0 +1,64 @@
+// A plan item is a bundled or personal task with its dates: `{ id, path, status, timing, window, task }`.
+// `timing` equals `status` once the task is done or skipped. `window` is null without a date.
+import { getPlanningDates } from './planningDates';
+import { getPersonalTaskTiming, getTaskTiming, getTaskWindow } from './taskSchedule';
+
+export const PLAN_PATHS = ['medical', 'birth', 'work', 'after_birth'];
+const TIMING_ORDER = ['overdue', 'now', 'upcoming', 'unscheduled', 'past', 'done', 'skipped'];
+const NEXT_STEP_COUNT = 3;
+const LAST_DATE = '9999-12-31';
+
+/** Returns the bundled tasks as plan items, or none after the pregnancy has ended. */
+export function createBundledItems({ tasks, statuses, profile, today }) {
+  if (profile.hasPregnancyEnded) return [];
+  const planningDates = profile.dueDate && getPlanningDates(profile);
+
+  return tasks.map((task) => {
+    const status = statuses[task.id] ?? 'open';
+    const window = planningDates ? getTaskWindow(task, profile, planningDates) : null;
+    const timing = status === 'open' ? getTaskTiming(task, window, { ...profile, today }) : status;
+    return { id: task.id, path: task.path, isPersonal: false, status, timing, window, task };
+  });
+}
+
+export function createPersonalItems(personalTasks, today) {
+  return personalTasks.map((task) => ({
+    id: task.id,
+    path: task.path,
+    isPersonal: true,
+    status: task.status,
+    timing: task.status === 'open' ? getPersonalTaskTiming(task, today) : task.status,
+    window: task.date ? { startDate: task.date, endDate: task.date, isProvisional: false } : null,
+    task,
+  }));
+}
+
+function sortByWindowDate(items, dateField) {
+  const getSortKey = (item) => item.window?.[dateField] ?? LAST_DATE;
+  return [...items].sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+}
+
+/** Returns the items with `timing`: upcoming ones by their first day, all others by their last day. */
+export function getItemsWithTiming(items, timing) {
+  const matchingItems = items.filter((item) => item.timing === timing);
+  return sortByWindowDate(matchingItems, timing === 'upcoming' ? 'startDate' : 'endDate');
+}
+
+/** Returns the three items due now whose windows end first. */
+export function getNextSteps(items) {
+  return getItemsWithTiming(items, 'now').slice(0, NEXT_STEP_COUNT);
+}
+
+/** Returns the non-empty `{ timing, items }` groups in display order. */
+export function groupItemsByTiming(items) {
+  return TIMING_ORDER.map((timing) => ({ timing, items: getItemsWithTiming(items, timing) })).filter(
+    (group) => group.items.length > 0,
+  );
+}
+
+/** Counts done items among those that apply: skipped and past items are in neither count. */
+export function getPlanProgress(items) {
+  const countedItems = items.filter((item) => item.timing !== 'skipped' && item.timing !== 'past');
+  const doneCount = countedItems.filter((item) => item.status === 'done').length;
+  return { doneCount, totalCount: countedItems.length };
+}

@@ -1,0 +1,40 @@
+import { addDaysToDate, getEarlierDate } from './calendarDate';
+import { getWeekStartDate } from './gestationalAge';
+
+/** A personal task is due now from this many days before its date. */
+const PERSONAL_TASK_LEAD_DAY_COUNT = 14;
+
+/** Returns the date on which week 40 starts for a task or milestone, and whether it may still move. */
+export function getAnchor({ windowAnchor }, { dueDate, birthDate }) {
+  if (windowAnchor === 'dueDate') return { anchorDate: dueDate, isProvisional: false };
+  return { anchorDate: birthDate ?? dueDate, isProvisional: !birthDate };
+}
+
+/** Returns a bundled task's inclusive window as `{ startDate, endDate, isProvisional }`. */
+export function getTaskWindow(task, profile, planningDates) {
+  const { anchorDate, isProvisional } = getAnchor(task, profile);
+  const startDate = planningDates[task.startDateId] ?? getWeekStartDate(anchorDate, task.windowStartWeek);
+  const endDate =
+    planningDates[task.deadlineId] ?? addDaysToDate(getWeekStartDate(anchorDate, task.windowEndWeek), 6);
+  return { startDate: getEarlierDate(startDate, endDate), endDate, isProvisional };
+}
+
+/**
+ * Returns the timing of an open bundled task: 'unscheduled', 'upcoming', 'now', 'overdue', or 'past' for a
+ * task that is over without being owed.
+ */
+export function getTaskTiming(task, window, { birthDate, today }) {
+  if (!window) return 'unscheduled';
+  if (birthDate && task.isBeforeBirthOnly) return 'past';
+  if (today > window.endDate && !window.isProvisional) return task.isOptional ? 'past' : 'overdue';
+
+  const isAdvancedByEarlyBirth = Boolean(birthDate) && task.windowAnchor === 'dueDate';
+  return today >= window.startDate || isAdvancedByEarlyBirth ? 'now' : 'upcoming';
+}
+
+/** Returns the timing of an open personal task. Without a date it is due now. */
+export function getPersonalTaskTiming({ date }, today) {
+  if (!date) return 'now';
+  if (today > date) return 'overdue';
+  return today >= addDaysToDate(date, -PERSONAL_TASK_LEAD_DAY_COUNT) ? 'now' : 'upcoming';
+}
