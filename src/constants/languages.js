@@ -1,11 +1,11 @@
-/** The app's languages, by code. `name` is the language's own name; `speechTag` selects a speech voice. */
+/** The app's languages, by code. `name` is the language's own name. */
 export const LANGUAGES = {
-  en: { name: 'English', script: 'latin', speechTag: 'en-GB' },
-  de: { name: 'Deutsch', script: 'latin', speechTag: 'de-DE' },
-  'zh-Hans': { name: '简体中文', script: 'chinese', speechTag: 'zh-CN' },
-  fr: { name: 'Français', script: 'latin', speechTag: 'fr-FR' },
-  ja: { name: '日本語', script: 'japanese', speechTag: 'ja-JP' },
-  ar: { name: 'العربية', script: 'arabic', speechTag: 'ar' },
+  en: { name: 'English', script: 'latin' },
+  de: { name: 'Deutsch', script: 'latin' },
+  'zh-Hans': { name: '简体中文', script: 'chinese' },
+  fr: { name: 'Français', script: 'latin' },
+  ja: { name: '日本語', script: 'japanese' },
+  ar: { name: 'العربية', script: 'arabic' },
 };
 
 export const LANGUAGE_CODES = Object.keys(LANGUAGES);

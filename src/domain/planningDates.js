@@ -50,6 +50,7 @@ export function getPlanningDates({ dueDate, birthDate, hasExtendedProtection }) 
     parentalAllowanceApplicationDeadline: getLifeMonthEndDate(effectiveBirthDate, 4),
     residencePermitDeadline: addMonthsToDate(effectiveBirthDate, 6),
     childBenefitDeadline: getLastDateOfMonth(addMonthsToDate(effectiveBirthDate, 6)),
+    newbornScreeningEndDate: addDaysToDate(effectiveBirthDate, 2),
     u2StartDate: addDaysToDate(effectiveBirthDate, 2),
     u2EndDate: addDaysToDate(effectiveBirthDate, 9),
     u4StartDate: addDaysToDate(getLifeMonthEndDate(effectiveBirthDate, 2), 1),

@@ -10,12 +10,19 @@ export function getAnchor({ windowAnchor }, { dueDate, birthDate }) {
   return { anchorDate: birthDate ?? dueDate, isProvisional: !birthDate };
 }
 
+function getWindowEndDate(task, anchorDate, { birthDate }, planningDates) {
+  if (!task.deadlineId) return addDaysToDate(getWeekStartDate(anchorDate, task.windowEndWeek), 6);
+  // A deadline that counts back from the due date cannot fall after the birth itself.
+  const isCappedByBirth = Boolean(birthDate) && task.windowAnchor === 'dueDate';
+  const deadline = planningDates[task.deadlineId];
+  return isCappedByBirth ? getEarlierDate(deadline, birthDate) : deadline;
+}
+
 /** Returns a bundled task's inclusive window as `{ startDate, endDate, isProvisional }`. */
 export function getTaskWindow(task, profile, planningDates) {
   const { anchorDate, isProvisional } = getAnchor(task, profile);
   const startDate = planningDates[task.startDateId] ?? getWeekStartDate(anchorDate, task.windowStartWeek);
-  const endDate =
-    planningDates[task.deadlineId] ?? addDaysToDate(getWeekStartDate(anchorDate, task.windowEndWeek), 6);
+  const endDate = getWindowEndDate(task, anchorDate, profile, planningDates);
   return { startDate: getEarlierDate(startDate, endDate), endDate, isProvisional };
 }
 

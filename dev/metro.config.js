@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const appConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.join(__dirname, '..')];
+config.resolver.assetExts.push('wasm');
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+
+module.exports = config;

@@ -1,0 +1,41 @@
+import { addDaysToDate, DAYS_PER_WEEK } from '../../src/domain/calendarDate';
+import { DUE_WEEK } from '../../src/domain/gestationalAge';
+import { completeTasks, seedAppointments, seedProfile } from './planSamples';
+
+/** Each scenario fills the database from `{ database, random, now, today }`. */
+export const SCENARIOS = {
+  /** The scenarios "week0" to "week44": just onboarded, on day 0 of that week. */
+  week: (context, week = 20) => seedProfile(context, (DUE_WEEK - week) * DAYS_PER_WEEK),
+
+  /** Week 20 with appointments and most earlier tasks done. */
+  typical(context) {
+    seedProfile(context, 140);
+    completeTasks(context, ['overdue', 'past'], ['find-midwife', 'tell-employer']);
+    seedAppointments(context);
+  },
+
+  nothingDue(context) {
+    seedProfile(context, 140);
+    completeTasks(context, ['overdue', 'past', 'now']);
+  },
+
+  noDate: (context) => seedProfile(context, null, { role: 'partner' }),
+
+  dateTooFar: (context) => seedProfile(context, 290),
+
+  /** Still pregnant at 41+2. */
+  pastDue(context) {
+    seedProfile(context, -9);
+    completeTasks(context, ['overdue', 'past']);
+    seedAppointments(context);
+  },
+
+  /** Born five days ago, at 35+2. */
+  born(context) {
+    seedProfile(context, 28, { birthDate: addDaysToDate(context.today, -5) });
+    completeTasks(context, ['overdue']);
+  },
+
+  /** A loss in week 14. */
+  ended: (context) => seedProfile(context, 182, { hasPregnancyEnded: true }),
+};

@@ -1,0 +1,42 @@
+// Writes screenshots/<language>-<viewport>/<name>.png, and <name>.full.png for a screen that scrolls.
+// LANGUAGES=de,ar and VIEWPORT=320x568 narrow or change the run.
+import { test } from '@playwright/test';
+import { LANGUAGE_CODES } from '../src/constants/languages';
+import { SCREENS } from './screens';
+import { openApp } from './support/previewApp';
+
+const MAX_FULL_HEIGHT = 3600;
+const SETTLING_TIME_MS = 400;
+
+const languages = process.env.LANGUAGES?.split(',') ?? LANGUAGE_CODES;
+const viewportName = process.env.VIEWPORT ?? '390x844';
+const [width, height] = viewportName.split('x').map(Number);
+
+function measureHiddenHeight() {
+  const scrollViews = [...document.querySelectorAll('div')].filter(
+    (element) =>
+      /auto|scroll/.test(getComputedStyle(element).overflowY) && !element.closest('[aria-hidden=true]'),
+  );
+  const topmostView = scrollViews.at(-1);
+  return topmostView ? topmostView.scrollHeight - topmostView.clientHeight : 0;
+}
+
+test.use({ viewport: { width, height } });
+
+for (const language of languages) {
+  for (const { name, options, open } of SCREENS) {
+    test(`${name} ${language}`, async ({ page }) => {
+      const basePath = `screenshots/${language}-${viewportName}/${name}`;
+      const app = await openApp(page, { ...options, language });
+      await open?.(app);
+      await page.waitForTimeout(SETTLING_TIME_MS);
+      await page.screenshot({ path: `${basePath}.png` });
+
+      const hiddenHeight = await page.evaluate(measureHiddenHeight);
+      if (hiddenHeight === 0) return;
+      await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, MAX_FULL_HEIGHT) });
+      await page.waitForTimeout(SETTLING_TIME_MS);
+      await page.screenshot({ path: `${basePath}.full.png` });
+    });
+  }
+}

@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/theme';
+import { ScreenFrame, useContentPadding } from './ScreenFrame';
+import { ScreenHeader } from './ScreenHeader';
+
+/** Otherwise FlashList keeps the first visible row in position and scrolls a new first row out of view. */
+const FREE_CONTENT_POSITION = { disabled: true };
+
+const getItemId = (item) => item.id;
+
+/**
+ * A `Screen` whose content is a virtualized list of items with an `id`. `children` scroll above the items,
+ * `pinned` stays under the bar, and the remaining props go to FlashList.
+ */
+export function ListScreen({
+  title,
+  headerAction,
+  pinned,
+  footer,
+  overlay,
+  isTab = false,
+  children,
+  ...listProps
+}) {
+  const contentPadding = useContentPadding({ isTab, hasFooter: Boolean(footer) });
+  const header = (
+    <>
+      {title && <ScreenHeader title={title} action={headerAction} />}
+      {pinned && <View style={styles.pinned}>{pinned}</View>}
+    </>
+  );
+
+  return (
+    <ScreenFrame header={header} footer={footer} overlay={overlay}>
+      <FlashList
+        keyExtractor={getItemId}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={FREE_CONTENT_POSITION}
+        contentContainerStyle={contentPadding}
+        ListHeaderComponent={children ? <View style={styles.listHeader}>{children}</View> : null}
+        {...listProps}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinned: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  listHeader: { gap: SPACING.md, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useRecordsById } from '../../store/contentHooks';
+import { useOpenLink } from '../../store/linkStore';
+import { ListRow } from '../ListRow';
+import { RowGroup } from '../RowGroup';
+import { SectionHeader } from '../SectionHeader';
+
+/** One record of `resources`, with its organisation and languages. */
+export function LinkRow({ resource }) {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const languageNames = resource.languages.map((language) => t(`common.languageNames.${language}`));
+
+  return (
+    <ListRow
+      role="link"
+      icon="bank-outline"
+      tone="grey"
+      title={resource.title}
+      subtitle={`${resource.organisation} • ${languageNames.join(t('common.listSeparator'))}`}
+      trailingIcon="open-in-new"
+      onPress={() => openLink(resource.url)}
+    />
+  );
+}
+
+export function LinkSection({ linkIds }) {
+  const { t } = useTranslation();
+  const resources = useRecordsById('resources', linkIds);
+  if (resources.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('common.officialLinks')} />
+      <RowGroup>
+        {resources.map((resource) => (
+          <LinkRow key={resource.id} resource={resource} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

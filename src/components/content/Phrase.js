@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useSpeech } from '../../store/useSpeech';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { NoVoiceNote, SpeakButton } from './SpeakButton';
+
+/** A German sentence with its translation, which can be played and shown full screen. Put it in a `Card`. */
+export function Phrase({ german, translation, hasCaption = true }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const speech = useSpeech('de');
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        {hasCaption && (
+          <AppText variant="caption" color="secondary">
+            {t('common.phrase.caption')}
+          </AppText>
+        )}
+        <AppText variant="label" isGerman>
+          {german}
+        </AppText>
+        {translation !== german && (
+          <AppText variant="small" color="secondary">
+            {translation}
+          </AppText>
+        )}
+        <NoVoiceNote speech={speech} />
+      </View>
+      <View style={styles.actions}>
+        <SpeakButton speech={speech} text={german} />
+        <IconButton
+          icon="arrow-expand"
+          label={t('common.phrase.showFullScreen')}
+          variant="tile"
+          tone="grey"
+          onPress={() => navigation.navigate('Phrase', { german, translation })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1, gap: SPACING.xs },
+  actions: { gap: 6 },
+});

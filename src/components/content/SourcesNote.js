@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../i18n/LocaleProvider';
+import { AppText } from '../AppText';
+import { Footnote } from '../Footnote';
+
+/** The short disclaimer, with the sources of a task or article and the date of its facts. */
+export function SourcesNote({ sources, factsDate }) {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+
+  return (
+    <>
+      <Footnote icon="information-outline">{t('common.disclaimer.short')}</Footnote>
+      <Footnote>
+        {t('common.sources', { date: formatDate(factsDate, 'fullDate') })}{' '}
+        <AppText isGerman>{sources.join('; ')}</AppText>
+      </Footnote>
+    </>
+  );
+}

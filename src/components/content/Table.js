@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS, RADII, SPACING, TONES } from '../../constants/theme';
+import { AppText } from '../AppText';
+import { RichText } from './RichText';
+
+const getCellStyle = (columnIndex) => (columnIndex === 0 ? styles.firstCell : styles.cell);
+
+export function Table({ columns, rows, tone }) {
+  return (
+    <View role="table" style={styles.table}>
+      <View role="row" style={[styles.row, { backgroundColor: TONES[tone].tint }]}>
+        {columns.map((column, columnIndex) => (
+          <View key={columnIndex} role="columnheader" style={getCellStyle(columnIndex)}>
+            <AppText variant="caption" weight="medium" color={tone}>
+              {column}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {rows.map((cells, rowIndex) => (
+        <View key={rowIndex} role="row" style={[styles.row, styles.bodyRow]}>
+          {cells.map((cell, columnIndex) => (
+            <View key={columnIndex} role="cell" style={getCellStyle(columnIndex)}>
+              <RichText markup={cell} variant="small" weight={columnIndex === 0 ? 'medium' : 'regular'} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { borderRadius: RADII.tile, borderWidth: 1, borderColor: COLORS.divider, overflow: 'hidden' },
+  row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  bodyRow: { borderTopWidth: 1, borderColor: COLORS.divider },
+  firstCell: { flex: 4 },
+  cell: { flex: 5 },
+});

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { DUE_WEEK } from '../../domain/gestationalAge';
+import { useLocale } from '../../i18n/LocaleProvider';
+
+const TIMING_APPEARANCES = {
+  overdue: { tone: 'amber', icon: 'clock-outline' },
+  now: { tone: 'blue' },
+  upcoming: { tone: 'grey' },
+  unscheduled: { tone: 'grey' },
+  past: { tone: 'grey' },
+  done: { tone: 'green', icon: 'check' },
+  skipped: { tone: 'grey' },
+};
+
+/** Returns the functions that word a plan item's window and timing. */
+export function useTaskLabels() {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+
+  /** Returns the window in weeks of pregnancy, or in weeks of life (from 1) for a task that counts from birth. */
+  function getWeeksLabel({ windowAnchor, windowStartWeek, windowEndWeek }) {
+    const isAfterBirth = windowAnchor === 'birthDate';
+    const weekOffset = isAfterBirth ? DUE_WEEK - 1 : 0;
+    const weeks = { startWeek: windowStartWeek - weekOffset, endWeek: windowEndWeek - weekOffset };
+    const form = windowStartWeek === windowEndWeek ? 'single' : 'range';
+    return t(`plan.weeks.${isAfterBirth ? 'afterBirth' : 'pregnancy'}.${form}`, weeks);
+  }
+
+  function getTimingKey({ timing, window, task }) {
+    const isScheduled = timing === 'now' || timing === 'upcoming';
+    if (isScheduled && window?.isProvisional) return 'provisional';
+    if (timing === 'now' && !window) return 'anyTime';
+    if (timing === 'now' && task.deadlineId) return 'deadline';
+    return timing === 'overdue' && task.deadlineId ? 'missedDeadline' : timing;
+  }
+
+  /** Returns the props of the item's status `Chip`. */
+  function getStatusChipProps(item) {
+    const dates = item.window && {
+      startDate: formatDate(item.window.startDate, 'shortDate'),
+      endDate: formatDate(item.window.endDate, 'shortDate'),
+    };
+    return {
+      ...TIMING_APPEARANCES[item.timing],
+      label: t(`plan.status.${getTimingKey(item)}`, { ...dates }),
+    };
+  }
+
+  /** Returns "30 May 2027" or "4 April – 10 April 2027". */
+  function getDateRangeLabel({ startDate, endDate }) {
+    if (startDate === endDate) return formatDate(endDate, 'fullDate');
+    const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+    const [startPattern, endPattern] = isSameYear ? ['rangeStart', 'rangeEnd'] : ['fullDate', 'fullDate'];
+    return t('common.dateRange', {
+      startDate: formatDate(startDate, startPattern),
+      endDate: formatDate(endDate, endPattern),
+    });
+  }
+
+  /** Returns what a date is counted from. */
+  function getBasisLabel(windowAnchor, { isProvisional }) {
+    return t(`plan.basis.${isProvisional ? 'provisional' : windowAnchor}`);
+  }
+
+  return { getWeeksLabel, getStatusChipProps, getDateRangeLabel, getBasisLabel };
+}

@@ -1,0 +1,35 @@
+/** The tasks on the "Your dates" timeline. A `isSingleDay` entry shows only the last day of the task's window. */
+const KEY_DATE_TASKS = [
+  { id: 'firstUltrasound', taskId: 'first-ultrasound' },
+  { id: 'secondUltrasound', taskId: 'second-ultrasound' },
+  { id: 'diabetesTest', taskId: 'diabetes-test' },
+  { id: 'thirdUltrasound', taskId: 'third-ultrasound' },
+  { id: 'partnerLeaveNotice', taskId: 'partner-leave-notice' },
+  { id: 'protectionStart', taskId: 'start-maternity-protection', isSingleDay: true },
+  { id: 'birthRegistration', taskId: 'register-birth', isSingleDay: true },
+  { id: 'u2', taskId: 'u2-checkup' },
+  { id: 'motherLeaveNotice', taskId: 'mother-leave-notice', isSingleDay: true },
+  { id: 'u3', taskId: 'u3-checkup' },
+  { id: 'protectionEnd', taskId: 'end-maternity-protection', isSingleDay: true },
+  { id: 'u4', taskId: 'u4-checkup' },
+  { id: 'parentalAllowance', taskId: 'apply-elterngeld', isSingleDay: true },
+];
+
+/**
+ * Returns the timeline as `{ id, item, window }`, by last day. It reads each date from its plan item, so the
+ * timeline and the task cannot disagree. Pregnancy checks that a birth made unnecessary are left out.
+ */
+export function getKeyDates(planItems, { birthDate }) {
+  return KEY_DATE_TASKS.map((entry) => ({
+    ...entry,
+    item: planItems.find((item) => item.id === entry.taskId),
+  }))
+    .filter(({ item }) => item?.window)
+    .filter(({ item }) => !(birthDate && item.task.isBeforeBirthOnly && item.window.startDate > birthDate))
+    .map(({ id, item, isSingleDay }) => ({
+      id,
+      item,
+      window: isSingleDay ? { ...item.window, startDate: item.window.endDate } : item.window,
+    }))
+    .sort((first, second) => first.window.endDate.localeCompare(second.window.endDate));
+}

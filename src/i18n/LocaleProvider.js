@@ -1,0 +1,32 @@
+import { createContext, useContext, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { isRightToLeftLanguage, LANGUAGES } from '../constants/languages';
+import { createI18n } from './createI18n';
+import { createFormats } from './formats';
+
+const LocaleContext = createContext(null);
+
+export function LocaleProvider({ language, children }) {
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const locale = useMemo(() => {
+    const isRightToLeft = isRightToLeftLanguage(language);
+    return {
+      language,
+      script: LANGUAGES[language].script,
+      isRightToLeft,
+      direction: isRightToLeft ? 'rtl' : 'ltr',
+      ...createFormats(language),
+    };
+  }, [language]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <LocaleContext value={locale}>{children}</LocaleContext>
+    </I18nextProvider>
+  );
+}
+
+/** Returns `{ language, script, isRightToLeft, direction, formatDate, formatNumber, formatEuros }`. */
+export function useLocale() {
+  return useContext(LocaleContext);
+}

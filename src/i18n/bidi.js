@@ -1,0 +1,18 @@
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+/** Digit groups that read left to right as one unit: "SSW 20+3", "21. SSW", "116 117", "0800 40 40 020". */
+const DIGIT_GROUPS = /(?:SSW )?\d+(?:[+ ]\d+)+|\d+\. SSW/g;
+
+export function isolateLeftToRight(text) {
+  return `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+}
+
+/** Keeps digit groups in their printed order inside right-to-left text. */
+export function isolateDigitGroups(text) {
+  return text.replace(DIGIT_GROUPS, isolateLeftToRight);
+}
+
+/** Android takes a paragraph's direction from its first letter, so each paragraph starts with this mark. */
+export const RIGHT_TO_LEFT_PARAGRAPH_START = RIGHT_TO_LEFT_MARK;

@@ -1,0 +1,94 @@
+// Dates are Gregorian, times have 24 hours and digits are Latin in every language, as on German paperwork.
+
+const DAY_FIRST_PATTERNS = {
+  shortDate: 'd MMM',
+  dayAndMonth: 'd MMMM',
+  fullDate: 'd MMMM yyyy',
+  rangeStart: 'd MMMM',
+  rangeEnd: 'd MMMM yyyy',
+  shortWeekdayDate: 'EEE d MMM',
+  weekdayDate: 'EEEE d MMMM',
+  fullWeekdayDate: 'EEEE d MMMM yyyy',
+  monthAndYear: 'LLLL yyyy',
+  month: 'LLLL',
+  shortMonth: 'LLL',
+  shortWeekday: 'EEE',
+};
+
+const YEAR_FIRST_PATTERNS = {
+  shortDate: 'M月d日',
+  dayAndMonth: 'M月d日',
+  fullDate: 'yyyy年M月d日',
+  rangeStart: 'yyyy年M月d日',
+  rangeEnd: 'M月d日',
+  monthAndYear: 'yyyy年M月',
+  month: 'M月',
+  shortMonth: 'M月',
+  shortWeekday: 'EEE',
+};
+
+/** Per language: the date-fns locale and patterns, the `Intl` number locale, and how euros are written. */
+export const FORMAT_RULES = {
+  en: {
+    loadDateLocale: () => require('date-fns/locale/en-US').enUS,
+    patterns: { ...DAY_FIRST_PATTERNS, weekdayDate: 'EEEE, d MMMM', fullWeekdayDate: 'EEEE, d MMMM yyyy' },
+    numberLocale: 'en',
+    euroPattern: '€#',
+  },
+  de: {
+    loadDateLocale: () => require('date-fns/locale/de').de,
+    patterns: {
+      ...DAY_FIRST_PATTERNS,
+      shortDate: 'd. MMM',
+      dayAndMonth: 'd. MMMM',
+      fullDate: 'd. MMMM yyyy',
+      rangeStart: 'd. MMMM',
+      rangeEnd: 'd. MMMM yyyy',
+      shortWeekdayDate: 'EEE, d. MMM',
+      weekdayDate: 'EEEE, d. MMMM',
+      fullWeekdayDate: 'EEEE, d. MMMM yyyy',
+      shortWeekday: 'EEEEEE',
+    },
+    numberLocale: 'de',
+    euroPattern: '#\u00a0€',
+  },
+  'zh-Hans': {
+    loadDateLocale: () => require('date-fns/locale/zh-CN').zhCN,
+    patterns: {
+      ...YEAR_FIRST_PATTERNS,
+      shortWeekdayDate: 'M月d日 EEE',
+      weekdayDate: 'M月d日 EEEE',
+      fullWeekdayDate: 'yyyy年M月d日 EEEE',
+    },
+    numberLocale: 'en',
+    euroPattern: '#欧元',
+  },
+  fr: {
+    loadDateLocale: () => require('date-fns/locale/fr').fr,
+    patterns: DAY_FIRST_PATTERNS,
+    numberLocale: 'fr',
+    euroPattern: '#\u00a0€',
+  },
+  ja: {
+    loadDateLocale: () => require('date-fns/locale/ja').ja,
+    patterns: {
+      ...YEAR_FIRST_PATTERNS,
+      shortWeekdayDate: 'M月d日（EEE）',
+      weekdayDate: 'M月d日（EEE）',
+      fullWeekdayDate: 'yyyy年M月d日（EEE）',
+    },
+    numberLocale: 'en',
+    euroPattern: '#ユーロ',
+  },
+  ar: {
+    loadDateLocale: () => require('date-fns/locale/ar').ar,
+    patterns: {
+      ...DAY_FIRST_PATTERNS,
+      shortWeekdayDate: 'EEEE d MMM',
+      weekdayDate: 'EEEE، d MMMM',
+      fullWeekdayDate: 'EEEE، d MMMM yyyy',
+    },
+    numberLocale: 'en',
+    euroPattern: '#\u00a0يورو',
+  },
+};

@@ -1,0 +1,38 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { FORMAT_RULES } from './formatRules';
+
+/** Returns "SSW 20+3", the notation of German medical records, which is the same in every language. */
+export function formatGestationalAge({ week, day }) {
+  return `SSW ${week}+${day}`;
+}
+
+/** Returns "21. SSW" for 20+3: the German ordinal names the week in progress. */
+export function formatOrdinalWeek({ week }) {
+  return `${week + 1}. SSW`;
+}
+
+/** Returns the date and number formatters of `language`. */
+export function createFormats(language) {
+  const { loadDateLocale, patterns, numberLocale, euroPattern } = FORMAT_RULES[language];
+  const locale = loadDateLocale();
+
+  /** Formats a date string or an ISO instant with the pattern named `patternName` in formatRules.js. */
+  function formatDate(date, patternName) {
+    return format(parseISO(date), patterns[patternName], { locale });
+  }
+
+  /** Formats with exactly `fractionDigitCount` decimals, or with as many as `value` has. */
+  function formatNumber(value, fractionDigitCount) {
+    return value.toLocaleString(numberLocale, {
+      minimumFractionDigits: fractionDigitCount,
+      maximumFractionDigits: fractionDigitCount,
+    });
+  }
+
+  function formatEuros(value) {
+    return euroPattern.replace('#', formatNumber(value));
+  }
+
+  return { formatDate, formatNumber, formatEuros };
+}

@@ -1,0 +1,25 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const Stack = createStackNavigator();
+
+/** A screen for another record opens on top of the current one, instead of replacing its parameters. */
+const getRouteId = ({ params }) => params?.id;
+
+/** A stack of `routes`, which maps each route name to a function that loads its screen on first use. */
+export function StackNavigator({ routes }) {
+  const isMotionReduced = useReducedMotion();
+  const screenOptions = {
+    headerShown: false,
+    cardStyle: { flex: 1 },
+    ...(isMotionReduced && { animation: 'none' }),
+  };
+
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      {Object.entries(routes).map(([name, loadScreen]) => (
+        <Stack.Screen key={name} name={name} getComponent={loadScreen} getId={getRouteId} />
+      ))}
+    </Stack.Navigator>
+  );
+}

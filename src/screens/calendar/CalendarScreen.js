@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { AppointmentRow } from '../../components/calendar/AppointmentRow';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { MilestoneRow } from '../../components/MilestoneRow';
+import { TabTitle } from '../../components/ScreenHeader';
+import { flattenSections, getSectionItemType, SectionListItem } from '../../components/SectionListItem';
+import { getFirstDateOfMonth } from '../../domain/calendarDate';
+import { useAppointments } from '../../store/appointmentStore';
+import { useToday } from '../../store/clockStore';
+import { AddAppointmentButton, FLOATING_BUTTON_CLEARANCE } from './AddAppointmentButton';
+import { MonthCard } from './MonthCard';
+import { OrphanedNoteRow } from './OrphanedNoteRow';
+import { useAgendaSections } from './useAgendaSections';
+
+export function CalendarScreen({ navigation }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const hasAppointments = useAppointments().length > 0;
+  const [month, setMonth] = useState(getFirstDateOfMonth(today));
+  const [selectedDate, setSelectedDate] = useState(null);
+  const sections = useAgendaSections({ month, selectedDate });
+  const addAppointment = () => navigation.navigate('AppointmentForm', { date: selectedDate });
+
+  function changeMonth(nextMonth) {
+    setMonth(nextMonth);
+    setSelectedDate(null);
+  }
+
+  function renderRow(row) {
+    if (row.appointment) return <AppointmentRow appointment={row.appointment} />;
+    if (row.milestone) return <MilestoneRow milestone={row.milestone} subtitle={row.subtitle} />;
+    if (row.orphanedNote) return <OrphanedNoteRow orphanedNote={row.orphanedNote} />;
+    return (
+      <ListRow
+        icon="calendar-plus"
+        title={t('calendar.nothingPlanned')}
+        subtitle={t('calendar.addOnThisDay')}
+        onPress={addAppointment}
+      />
+    );
+  }
+
+  return (
+    <ListScreen
+      isTab
+      data={flattenSections(sections)}
+      renderItem={({ item }) => <SectionListItem item={item} renderRow={renderRow} />}
+      getItemType={getSectionItemType}
+      ListFooterComponent={<View style={styles.clearance} />}
+      overlay={<AddAppointmentButton onPress={addAppointment} />}
+    >
+      <TabTitle
+        title={t('calendar.title')}
+        action={
+          <Button
+            variant="pill"
+            icon="repeat"
+            label={t('calendar.addSeries')}
+            onPress={() => navigation.navigate('SeriesForm', { date: selectedDate })}
+          />
+        }
+      />
+      <MonthCard
+        month={month}
+        selectedDate={selectedDate}
+        onMonthChange={changeMonth}
+        onDatePress={(date) => setSelectedDate(date === selectedDate ? null : date)}
+      />
+      {!hasAppointments && !selectedDate && (
+        <Card hasPadding={false}>
+          <EmptyState
+            spot="appointments"
+            title={t('calendar.empty.title')}
+            message={t('calendar.empty.message')}
+          />
+        </Card>
+      )}
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  clearance: { height: FLOATING_BUTTON_CLEARANCE },
+});

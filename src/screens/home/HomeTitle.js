@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { TabTitle } from '../../components/ScreenHeader';
+import { useLocale } from '../../i18n/LocaleProvider';
+import { useToday } from '../../store/clockStore';
+
+/** Today's date, the stage's `title`, and the way to "Get help". */
+export function HomeTitle({ title }) {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const navigation = useNavigation();
+
+  return (
+    <TabTitle
+      overline={formatDate(useToday(), 'weekdayDate')}
+      title={title}
+      action={
+        <Button
+          variant="pill"
+          tone="coral"
+          icon="phone-outline"
+          label={t('home.help.button')}
+          onPress={() => navigation.navigate('Help')}
+        />
+      }
+    />
+  );
+}

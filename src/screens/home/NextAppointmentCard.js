@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppointmentRow } from '../../components/calendar/AppointmentRow';
+import { DateTile } from '../../components/DateTile';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { toDateString } from '../../domain/calendarDate';
+import { useNextAppointment } from '../../store/appointmentStore';
+
+export function NextAppointmentCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const appointment = useNextAppointment();
+
+  return (
+    <RowGroup>
+      {appointment ? (
+        <AppointmentRow
+          appointment={appointment}
+          leading={<DateTile date={toDateString(appointment.startAt)} />}
+        />
+      ) : (
+        <ListRow
+          icon="calendar-plus"
+          title={t('calendar.addAppointment')}
+          subtitle={t('home.noAppointment')}
+          onPress={() => navigation.navigate('AppointmentForm')}
+        />
+      )}
+    </RowGroup>
+  );
+}

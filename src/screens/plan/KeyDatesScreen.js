@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { DateTile } from '../../components/DateTile';
+import { Footnote } from '../../components/Footnote';
+import { ListRow } from '../../components/ListRow';
+import { NoDateCard } from '../../components/profile/NoDateCard';
+import { Screen } from '../../components/Screen';
+import { getKeyDates } from '../../domain/keyDates';
+import { useLocale } from '../../i18n/LocaleProvider';
+import { usePlanItems } from '../../store/planStore';
+import { useProfile } from '../../store/profileStore';
+import { KeyDateEntry } from './KeyDateEntry';
+
+export function KeyDatesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const profile = useProfile();
+  const keyDates = getKeyDates(usePlanItems(), profile);
+  const anchorDate = profile.birthDate ?? profile.dueDate;
+
+  if (!profile.dueDate) {
+    return (
+      <Screen title={t('plan.keyDates.title')}>
+        <NoDateCard />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('plan.keyDates.title')}>
+      <Card tone="coral" hasPadding={false}>
+        <ListRow
+          leading={<DateTile date={anchorDate} tone="coral" />}
+          overline={profile.birthDate ? t('settings.birth.date') : t('settings.dueDate')}
+          title={formatDate(anchorDate, 'fullWeekdayDate')}
+          subtitle={t('plan.keyDates.introduction')}
+          onPress={() => navigation.navigate(profile.birthDate ? 'Birth' : 'DueDateSettings')}
+        />
+      </Card>
+      <View>
+        {keyDates.map((keyDate, index) => (
+          <KeyDateEntry
+            key={keyDate.id}
+            keyDate={keyDate}
+            isFirst={index === 0}
+            isLast={index === keyDates.length - 1}
+          />
+        ))}
+      </View>
+      <Footnote>{t('plan.keyDates.note')}</Footnote>
+      <Footnote icon="information-outline">{t('common.disclaimer.short')}</Footnote>
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Footnote';
+import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { SupportCards } from '../../components/profile/SupportCards';
+import { RowGroup } from '../../components/RowGroup';
+import { TabTitle } from '../../components/ScreenHeader';
+import { SectionHeader } from '../../components/SectionHeader';
+import { flattenSections, getSectionItemType, SectionListItem } from '../../components/SectionListItem';
+import { OverdueSummary } from '../../components/tasks/OverdueSummary';
+import { TailoringRow } from '../../components/tasks/PlanToolRows';
+import { TaskRow } from '../../components/tasks/TaskRow';
+import { SPACING } from '../../constants/theme';
+import { getPlanProgress, groupItemsByTiming } from '../../domain/planItems';
+import { usePlanItems } from '../../store/planStore';
+import { usePregnancyStage } from '../../store/profileStore';
+import { PathSelector } from './PathSelector';
+
+const renderTaskRow = (item) => <TaskRow item={item} />;
+const renderListItem = ({ item }) => <SectionListItem item={item} renderRow={renderTaskRow} />;
+
+export function PlanScreen({ navigation }) {
+  const { t } = useTranslation();
+  const stage = usePregnancyStage();
+  const items = usePlanItems();
+  const [chosenPath, setChosenPath] = useState(null);
+
+  const hasEnded = stage === 'ended';
+  const path = chosenPath ?? (stage === 'pastDue' || stage === 'born' ? 'after_birth' : 'medical');
+  const shownItems = hasEnded ? items : items.filter((item) => item.path === path);
+  const sections = groupItemsByTiming(shownItems).map((group) => ({
+    id: group.timing,
+    title: t(`plan.groups.${group.timing}`),
+    rows: group.items,
+  }));
+
+  const footer = (
+    <View style={styles.footer}>
+      {!hasEnded && <OverdueSummary items={items} />}
+      <RowGroup>
+        <ListRow
+          icon="plus"
+          tone="green"
+          title={t('plan.personal.add')}
+          subtitle={t('plan.personal.addSubtitle')}
+          onPress={() => navigation.navigate('PersonalTask', { path })}
+        />
+        {!hasEnded && <TailoringRow />}
+      </RowGroup>
+      {!hasEnded && <Footnote>{t('plan.guidanceNote')}</Footnote>}
+    </View>
+  );
+
+  return (
+    <ListScreen
+      isTab
+      data={flattenSections(sections)}
+      renderItem={renderListItem}
+      getItemType={getSectionItemType}
+      ListFooterComponent={footer}
+    >
+      <TabTitle
+        title={t('plan.title')}
+        action={
+          !hasEnded && (
+            <Button
+              variant="pill"
+              icon="timeline-clock-outline"
+              label={t('plan.keyDates.title')}
+              onPress={() => navigation.navigate('KeyDates')}
+            />
+          )
+        }
+      />
+      {hasEnded ? (
+        <SupportCards />
+      ) : (
+        <>
+          <PathSelector items={items} value={path} onChange={setChosenPath} />
+          <SectionHeader
+            title={t(`plan.paths.${path}.title`)}
+            note={t('plan.progress', getPlanProgress(shownItems))}
+            style={styles.pathHeader}
+          />
+        </>
+      )}
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pathHeader: { marginBottom: -SPACING.sm },
+  footer: { gap: SPACING.md },
+});

@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { createConnectivity } from './connectivity';
+import { openDatabase } from './database';
+import { keepAwake } from './keepAwake';
+import { layoutDirection } from './layoutDirection';
+import { linkOpener } from './linkOpener';
+import { random } from './random';
+import { secureStorage } from './secureStorage';
+import { createSpeech } from './speech';
+import { TimePicker } from './TimePicker';
+
+/** Returns everything that only a phone can run. The preview and the tests pass the same shape. */
+export function createNativeServices() {
+  SplashScreen.preventAutoHideAsync();
+
+  return {
+    appVersion: Constants.expoConfig.version,
+    clock: { getNow: () => new Date() },
+    connectivity: createConnectivity(),
+    getDeviceLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    hideSplashScreen: SplashScreen.hide,
+    keepAwake,
+    layoutDirection,
+    linkOpener,
+    openDatabase,
+    random,
+    secureStorage,
+    settingsStorage: AsyncStorage,
+    speech: createSpeech(),
+    TimePicker,
+  };
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { useShowToast } from './overlayStore';
+
+/**
+ * Returns `tryWrite(write, { message, undo })`. It runs the storage action `write` and resolves to whether
+ * that succeeded. A failure shows the save error. A success shows `message`, with an undo button for `undo`.
+ */
+export function useTryWrite() {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+
+  return async function tryWrite(write, { message, undo } = {}) {
+    try {
+      await write();
+    } catch {
+      showToast({ message: t('common.errors.saveFailed') });
+      return false;
+    }
+    if (message) showToast({ message, onUndo: undo && (() => tryWrite(undo)) });
+    return true;
+  };
+}

@@ -1,0 +1,57 @@
+import { TextInput } from 'react-native';
+import { nodeRandom } from '../support/testDatabase';
+
+function createMemoryStorage() {
+  const items = new Map();
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => items.set(key, value),
+    removeItem: async (key) => items.delete(key),
+  };
+}
+
+function createFakeConnectivity() {
+  const listeners = new Set();
+  let isOnline = true;
+
+  return {
+    isConnected: async () => isOnline,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setOnline(isNextOnline) {
+      isOnline = isNextOnline;
+      listeners.forEach((listener) => listener());
+    },
+  };
+}
+
+function FakeTimePicker({ label, value, onChange }) {
+  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
+/** Returns services with the shape of `createNativeServices()`. The clock is Jest's fake clock. */
+export function createFakeServices({ database, deviceLanguageTag }) {
+  return {
+    appVersion: '1.0.0',
+    clock: { getNow: () => new Date() },
+    connectivity: createFakeConnectivity(),
+    getDeviceLanguageTags: () => [deviceLanguageTag],
+    hideSplashScreen: jest.fn(),
+    keepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
+    layoutDirection: { isRightToLeft: () => false, reloadWithDirection: jest.fn(async () => {}) },
+    linkOpener: {
+      openWebPage: jest.fn(async () => {}),
+      callPhoneNumber: jest.fn(async () => {}),
+      openAppSettings: jest.fn(async () => {}),
+    },
+    openDatabase: async () => database,
+    random: nodeRandom,
+    secureStorage: createMemoryStorage(),
+    settingsStorage: createMemoryStorage(),
+    speech: { speak: jest.fn(async () => 'done'), stop: jest.fn() },
+    TimePicker: FakeTimePicker,
+  };
+}
