@@ -7,9 +7,9 @@ import { advanceTime } from './launchApp';
 const MAX_MONTH_STEP_COUNT = 24;
 const { formatDate } = createFormats('en');
 
-/** Presses the topmost control whose label, or one of whose texts, matches `name`. */
-export async function press(name) {
-  const [control] = [...screen.queryAllByText(name), ...screen.queryAllByLabelText(name)].slice(-1);
+/** Presses a control whose label, or one of whose texts, matches `name`: the topmost, or the one at `index`. */
+export async function press(name, { index = -1 } = {}) {
+  const control = [...screen.queryAllByLabelText(name), ...screen.queryAllByText(name)].at(index);
   fireEvent.press(control ?? screen.getByText(name));
   await advanceTime();
 }

@@ -38,30 +38,44 @@ function PathTab({ path, progress, isSelected, onPress }) {
   );
 }
 
-/** The four paths as segments, each with its share of done tasks. */
+/** The four paths as segments, each with its share of done tasks, above the selected path's name. */
 export function PathSelector({ items, value, onChange }) {
+  const { t } = useTranslation();
+  const getPathProgress = (path) => getPlanProgress(items.filter((item) => item.path === path));
+
   return (
-    <View role="tablist" style={styles.selector}>
-      {PLAN_PATHS.map((path) => (
-        <PathTab
-          key={path}
-          path={path}
-          progress={getPlanProgress(items.filter((item) => item.path === path))}
-          isSelected={path === value}
-          onPress={() => onChange(path)}
-        />
-      ))}
+    <View style={styles.selector}>
+      <View role="tablist" style={styles.tabs}>
+        {PLAN_PATHS.map((path) => (
+          <PathTab
+            key={path}
+            path={path}
+            progress={getPathProgress(path)}
+            isSelected={path === value}
+            onPress={() => onChange(path)}
+          />
+        ))}
+      </View>
+      <View style={styles.summary}>
+        <AppText
+          variant="small"
+          weight="medium"
+          color={PATH_APPEARANCES[value].tone}
+          style={styles.pathTitle}
+        >
+          {t(`plan.paths.${value}.title`)}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {t('plan.progress', getPathProgress(value))}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  selector: {
-    flexDirection: 'row',
-    padding: SPACING.xs,
-    borderRadius: RADII.card,
-    backgroundColor: COLORS.track,
-  },
+  selector: { padding: SPACING.xs, borderRadius: RADII.card, backgroundColor: COLORS.track },
+  tabs: { flexDirection: 'row' },
   tab: {
     flex: 1,
     alignItems: 'center',
@@ -70,4 +84,14 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   selectedTab: { backgroundColor: COLORS.surface, ...SHADOWS.card },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  pathTitle: { flexShrink: 1 },
 });

@@ -8,13 +8,12 @@ import { ListScreen } from '../../components/ListScreen';
 import { SupportCards } from '../../components/profile/SupportCards';
 import { RowGroup } from '../../components/RowGroup';
 import { TabTitle } from '../../components/ScreenHeader';
-import { SectionHeader } from '../../components/SectionHeader';
 import { flattenSections, getSectionItemType, SectionListItem } from '../../components/SectionListItem';
 import { OverdueSummary } from '../../components/tasks/OverdueSummary';
 import { TailoringRow } from '../../components/tasks/PlanToolRows';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { SPACING } from '../../constants/theme';
-import { getPlanProgress, groupItemsByTiming } from '../../domain/planItems';
+import { groupItemsByTiming } from '../../domain/planItems';
 import { usePlanItems } from '../../store/planStore';
 import { usePregnancyStage } from '../../store/profileStore';
 import { PathSelector } from './PathSelector';
@@ -75,23 +74,11 @@ export function PlanScreen({ navigation }) {
           )
         }
       />
-      {hasEnded ? (
-        <SupportCards />
-      ) : (
-        <>
-          <PathSelector items={items} value={path} onChange={setChosenPath} />
-          <SectionHeader
-            title={t(`plan.paths.${path}.title`)}
-            note={t('plan.progress', getPlanProgress(shownItems))}
-            style={styles.pathHeader}
-          />
-        </>
-      )}
+      {hasEnded ? <SupportCards /> : <PathSelector items={items} value={path} onChange={setChosenPath} />}
     </ListScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  pathHeader: { marginBottom: -SPACING.sm },
   footer: { gap: SPACING.md },
 });

@@ -1,40 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Chip, ChipRow } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
 import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
 import { useTaskLabels } from '../../components/tasks/useTaskLabels';
 import { SPACING } from '../../constants/theme';
 
-/** A bundled task's window as calendar dates, what it is counted from, and its status. */
+/** A bundled task's window as calendar dates, its status, and what the dates are counted from. */
 export function TaskDateCard({ item, tone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getStatusChipProps, getDateRangeLabel, getBasisLabel } = useTaskLabels();
   const { window, task } = item;
-  const chips = (
-    <ChipRow style={styles.chips}>
-      <Chip {...getStatusChipProps(item)} />
-    </ChipRow>
-  );
+  const statusChip = <Chip {...getStatusChipProps(item)} style={styles.chip} />;
 
-  return (
-    <Card tone={tone} hasPadding={false}>
-      {window ? (
-        <ListRow
-          leading={<DateTile date={window.endDate} tone={tone} />}
-          title={getDateRangeLabel(window)}
-          subtitle={task.dateNote}
-        >
-          <AppText variant="caption" color="secondary">
-            {getBasisLabel(task.windowAnchor, window)}
-          </AppText>
-          {chips}
-        </ListRow>
-      ) : (
+  if (!window) {
+    return (
+      <Card tone={tone} hasPadding={false}>
         <ListRow
           icon="calendar-edit"
           tone={tone}
@@ -42,13 +27,28 @@ export function TaskDateCard({ item, tone }) {
           subtitle={t('plan.task.noDate')}
           onPress={() => navigation.navigate('DueDateSettings')}
         >
-          {item.status !== 'open' && chips}
+          {item.status !== 'open' && statusChip}
         </ListRow>
-      )}
+      </Card>
+    );
+  }
+
+  return (
+    <Card tone={tone} hasPadding={false}>
+      <ListRow leading={<DateTile date={window.endDate} tone={tone} />} title={getDateRangeLabel(window)}>
+        {statusChip}
+      </ListRow>
+      <View style={styles.notes}>
+        {task.dateNote && <AppText variant="small">{task.dateNote}</AppText>}
+        <AppText variant="caption" color="secondary">
+          {getBasisLabel(task.windowAnchor, window)}
+        </AppText>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { marginTop: SPACING.xs },
+  chip: { marginTop: SPACING.xxs },
+  notes: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });
