@@ -1,5 +1,6 @@
 import { addDaysToDate, DAYS_PER_WEEK } from '../../src/domain/calendarDate';
 import { DUE_WEEK } from '../../src/domain/gestationalAge';
+import { seedInterruptedLogs, seedLogs } from './logSamples';
 import { completeTasks, seedAppointments, seedProfile } from './planSamples';
 
 /** Each scenario fills the database from `{ database, random, now, today }`. */
@@ -7,11 +8,18 @@ export const SCENARIOS = {
   /** The scenarios "week0" to "week44": just onboarded, on day 0 of that week. */
   week: (context, week = 20) => seedProfile(context, (DUE_WEEK - week) * DAYS_PER_WEEK),
 
-  /** Week 20 with appointments and most earlier tasks done. */
+  /** Week 20 with appointments, logs and most earlier tasks done. */
   typical(context) {
     seedProfile(context, 140);
     completeTasks(context, ['overdue', 'past'], ['find-midwife', 'tell-employer']);
     seedAppointments(context);
+    seedLogs(context);
+  },
+
+  /** A forgotten movement session and a recording without its file. */
+  interruptedLogs(context) {
+    seedProfile(context, 140);
+    seedInterruptedLogs(context);
   },
 
   nothingDue(context) {

@@ -2,6 +2,7 @@ import appConfig from '../../app.json';
 import { isRightToLeftLanguage } from '../../src/constants/languages';
 import { PREFERENCES_KEY } from '../../src/constants/storageKeys';
 import { seedScenario } from '../scenarios/seedScenario';
+import { createBrowserAudio } from './browserAudio';
 import { browserSpeech } from './browserSpeech';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { createDeviceStorage, toAsyncStorage } from './deviceStorage';
@@ -71,10 +72,12 @@ export function createPreviewServices(options) {
   }
 
   return {
+    ...createBrowserAudio(storage, hasFault),
     appVersion: appConfig.expo.version,
     clock,
     connectivity: createConnectivity(hasFault('offline')),
     getDeviceLanguageTags: () => (language ? [language] : navigator.languages),
+    haptics: { confirmTap() {} },
     hideSplashScreen() {},
     keepAwake: { async activate() {}, async deactivate() {} },
     layoutDirection: createLayoutDirection(storage),

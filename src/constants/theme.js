@@ -3,6 +3,8 @@ export const COLORS = {
   secondaryText: '#5A6480',
   inverseText: '#FFFFFF',
   divider: '#E9EDF5',
+  rule: '#CFDAEE',
+  booklet: '#8DB8EE',
   outline: '#8590AB',
   surface: '#FFFFFF',
   translucentSurface: 'rgba(255, 255, 255, 0.72)',
@@ -20,7 +22,16 @@ export const TONES = {
   green: { color: '#177150', tint: '#DFF5EB' },
   amber: { color: '#935600', tint: '#FFF0D4' },
   grey: { color: '#5A6480', tint: '#EFF1F7' },
+  // The exception: it is used only on its tint and on `NIGHT_COLORS.background`.
+  night: { color: '#F6DFAE', tint: '#2B325A' },
 };
+
+/** The story view. The night sky picture fades to `background`. */
+export const NIGHT_COLORS = { background: '#161B33', text: '#CDD1E6' };
+
+export const STORY_FONT_SIZES = { minimum: 16, initial: 19, maximum: 31, step: 3, lineHeightFactor: 1.65 };
+
+export const SKIN_COLORS = { light: '#FFEBD9', shade: '#F3B99B', detail: '#E9A888' };
 
 export const BACKGROUND_GRADIENT = {
   colors: ['#FFDDE3', '#F0EDFD', '#E0F7EA'],
@@ -39,6 +50,7 @@ export const SHADOWS = {
   card: { boxShadow: '0 4px 16px rgba(46, 58, 89, 0.07)' },
   action: { boxShadow: '0 6px 16px rgba(37, 99, 181, 0.28)' },
   overlay: { boxShadow: '0 8px 24px rgba(46, 58, 89, 0.28)' },
+  picture: { boxShadow: '0 12px 32px rgba(224, 85, 122, 0.28)' },
   tabBar: { boxShadow: '0 -2px 12px rgba(46, 58, 89, 0.06)' },
 };
 

@@ -4,10 +4,14 @@ import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { createConnectivity } from './connectivity';
 import { openDatabase } from './database';
+import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { layoutDirection } from './layoutDirection';
 import { linkOpener } from './linkOpener';
+import { player } from './player';
 import { random } from './random';
+import { createRecorder } from './recorder';
+import { recordingFiles } from './recordingFiles';
 import { secureStorage } from './secureStorage';
 import { createSpeech } from './speech';
 import { TimePicker } from './TimePicker';
@@ -21,12 +25,16 @@ export function createNativeServices() {
     clock: { getNow: () => new Date() },
     connectivity: createConnectivity(),
     getDeviceLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    haptics,
     hideSplashScreen: SplashScreen.hide,
     keepAwake,
     layoutDirection,
     linkOpener,
     openDatabase,
+    player,
     random,
+    recorder: createRecorder(),
+    recordingFiles,
     secureStorage,
     settingsStorage: AsyncStorage,
     speech: createSpeech(),

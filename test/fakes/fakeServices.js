@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import { nodeRandom } from '../support/testDatabase';
+import { createFakeAudio } from './fakeAudio';
 
 function createMemoryStorage() {
   const items = new Map();
@@ -35,10 +36,12 @@ function FakeTimePicker({ label, value, onChange }) {
 /** Returns services with the shape of `createNativeServices()`. The clock is Jest's fake clock. */
 export function createFakeServices({ database, deviceLanguageTag }) {
   return {
+    ...createFakeAudio(),
     appVersion: '1.0.0',
     clock: { getNow: () => new Date() },
     connectivity: createFakeConnectivity(),
     getDeviceLanguageTags: () => [deviceLanguageTag],
+    haptics: { confirmTap: jest.fn() },
     hideSplashScreen: jest.fn(),
     keepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
     layoutDirection: { isRightToLeft: () => false, reloadWithDirection: jest.fn(async () => {}) },

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { toDateString } from '../../domain/calendarDate';
+import { useBookmarkStore } from '../../store/bookmarkStore';
+import { useMovementStore } from '../../store/movementStore';
+import { useSyncPeerStore } from '../../store/syncPeerStore';
+import { useVoiceStore } from '../../store/voiceStore';
+import { useWeightStore } from '../../store/weightStore';
+import { joinLabels, useLogLabels } from './useLogLabels';
+
+/** Returns the line under each entry point, by route name. */
+export function useMeSummaries() {
+  const { t } = useTranslation();
+  const { getDayLabel, getInstantLabel, getWeightLabel } = useLogLabels();
+  const latestWeight = useWeightStore((state) => state.entries[0]);
+  const latestSession = useMovementStore((state) => state.sessions[0]);
+  const isSessionRunning = useMovementStore((state) => state.activeSession !== null);
+  const recordingCount = useVoiceStore((state) => state.recordings.length);
+  const bookmarkCount = useBookmarkStore((state) => state.bookmarks.length);
+  const peer = useSyncPeerStore((state) => state.peer);
+
+  function getMovementSummary() {
+    if (isSessionRunning) return t('me.movements.running');
+    if (!latestSession) return t('me.movements.noSessions');
+    return t('me.movements.lastSession', { day: getDayLabel(toDateString(latestSession.startedAt)) });
+  }
+
+  function getSyncSummary() {
+    if (!peer) return t('me.sync.notPaired');
+    if (!peer.lastSyncAt) return t('me.sync.neverSynced');
+    return t('me.sync.lastSync', { dayAndTime: getInstantLabel(peer.lastSyncAt) });
+  }
+
+  return {
+    Weight: latestWeight
+      ? joinLabels(getWeightLabel(latestWeight.kg), getDayLabel(latestWeight.date))
+      : t('me.weight.noEntries'),
+    Movements: getMovementSummary(),
+    Voices:
+      recordingCount > 0 ? t('me.voices.count', { count: recordingCount }) : t('me.voices.noRecordings'),
+    Stories: t('me.stories.summary'),
+    Bookmarks: bookmarkCount > 0 ? t('me.bookmarks.count', { count: bookmarkCount }) : t('me.bookmarks.none'),
+    Sync: getSyncSummary(),
+    Settings: t('me.settingsSummary'),
+  };
+}

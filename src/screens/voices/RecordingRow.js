@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { RADII, SPACING, TONES } from '../../constants/theme';
+import { toDateString } from '../../domain/calendarDate';
+import { formatTimer } from '../../domain/duration';
+import { usePlaybackStore } from '../../store/playbackStore';
+import { useHasAudio } from '../../store/voiceStore';
+import { joinLabels, useLogLabels } from '../me/useLogLabels';
+
+function PlaybackProgress({ recording, positionSec }) {
+  const percentage = Math.min(100, Math.round((positionSec / recording.durationSec) * 100));
+  return (
+    <View style={styles.progress}>
+      <View
+        role="progressbar"
+        aria-label={recording.name}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percentage}
+        style={styles.track}
+      >
+        <View style={[styles.fill, { width: `${percentage}%` }]} />
+      </View>
+      <AppText variant="chip" color="blue" style={styles.position}>
+        {formatTimer(positionSec)}
+      </AppText>
+    </View>
+  );
+}
+
+function PlayButton({ recording, isPlaying }) {
+  const { t } = useTranslation();
+  const playRecording = usePlaybackStore((state) => state.playRecording);
+  const pausePlayback = usePlaybackStore((state) => state.pausePlayback);
+  const action = isPlaying ? 'pause' : 'play';
+
+  return (
+    <IconButton
+      icon={action}
+      variant="tile"
+      tone="blue"
+      label={t(`me.voices.${action}`, { name: recording.name })}
+      onPress={isPlaying ? pausePlayback : () => playRecording(recording)}
+    />
+  );
+}
+
+export function RecordingRow({ recording }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getDayLabel } = useLogLabels();
+  const { id, name, speaker, durationSec, createdAt } = recording;
+  const hasAudio = useHasAudio(recording);
+  const playback = usePlaybackStore((state) => (state.playback?.recordingId === id ? state.playback : null));
+  const hasProblem = !hasAudio || playback?.hasFailed;
+
+  return (
+    <ListRow
+      leading={
+        hasAudio ? (
+          <PlayButton recording={recording} isPlaying={playback?.isPlaying} />
+        ) : (
+          <IconTile icon="volume-off" tone="grey" />
+        )
+      }
+      title={name}
+      subtitle={joinLabels(speaker, formatTimer(durationSec), getDayLabel(toDateString(createdAt)))}
+      trailing={
+        <IconButton
+          icon="pencil-outline"
+          tone="grey"
+          label={t('me.voices.edit', { name })}
+          onPress={() => navigation.navigate('RecordingForm', { id })}
+        />
+      }
+    >
+      {hasProblem && (
+        <AppText variant="caption" color="amber">
+          {hasAudio ? t('me.voices.playbackFailed') : t('me.voices.fileMissing')}
+        </AppText>
+      )}
+      {playback && !hasProblem && (
+        <PlaybackProgress recording={recording} positionSec={playback.positionSec} />
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.xs },
+  track: {
+    flex: 1,
+    flexDirection: 'row',
+    height: 6,
+    borderRadius: RADII.round,
+    backgroundColor: TONES.blue.tint,
+  },
+  fill: { borderRadius: RADII.round, backgroundColor: TONES.blue.color },
+  position: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { LineChart } from 'react-native-chart-kit/v2';
+import { SCRIPT_FONTS } from '../../constants/fonts';
+import { COLORS, SPACING, TEXT_VARIANTS, TONES } from '../../constants/theme';
+import { getLabelledIndexes, getWeightAxisRange } from '../../domain/weightChart';
+import { RIGHT_TO_LEFT_PARAGRAPH_START } from '../../i18n/bidi';
+import { useLocale } from '../../i18n/LocaleProvider';
+import { useLogLabels } from '../me/useLogLabels';
+
+const CHART_HEIGHT = 190;
+/** The chart reaches into the card's padding, because it brings a margin of its own. */
+const CHART_OUTSET = 10;
+const WEIGHT_AXIS_WIDTH = 60;
+const DATE_LABEL_WIDTH = 72;
+const MAX_DOT_COUNT = 24;
+
+const SERIES = [{ yKey: 'kg', color: TONES.violet.color, strokeWidth: 3 }];
+const DOTS = { radius: 4 };
+const ACTIVE_DOT = { radius: 6, fill: 'series' };
+
+function createChartTheme(script) {
+  return {
+    background: COLORS.surface,
+    plotBackground: COLORS.surface,
+    grid: COLORS.divider,
+    axis: COLORS.divider,
+    text: COLORS.secondaryText,
+    mutedText: COLORS.secondaryText,
+    typography: {
+      fontFamily: SCRIPT_FONTS[script].faces.regular.fontFamily,
+      axisLabelSize: TEXT_VARIANTS.chip.fontSize,
+    },
+  };
+}
+
+/** The line through `points` on a time axis, which runs left to right in every language. */
+export function WeightChart({ points, selectedPoint, onSelect }) {
+  const { t } = useTranslation();
+  const { script, isRightToLeft, formatDate, formatNumber } = useLocale();
+  const { getWeightLabel } = useLogLabels();
+  const width = useWindowDimensions().width - 4 * SPACING.lg + 2 * CHART_OUTSET;
+  // The library spaces labels by index, which lets them overlap on an uneven time axis.
+  const labelledIndexes = getLabelledIndexes(points, DATE_LABEL_WIDTH / (width - WEIGHT_AXIS_WIDTH));
+  const description = t(points.length === 1 ? 'me.weight.chart.point' : 'me.weight.chart.line', {
+    firstWeight: getWeightLabel(points[0].kg),
+    firstDate: formatDate(points[0].date, 'fullDate'),
+    lastWeight: getWeightLabel(points.at(-1).kg),
+    lastDate: formatDate(points.at(-1).date, 'fullDate'),
+  });
+
+  function formatDateLabel(time, index) {
+    if (!labelledIndexes.includes(index)) return '';
+    return (isRightToLeft ? RIGHT_TO_LEFT_PARAGRAPH_START : '') + formatDate(points[index].date, 'shortDate');
+  }
+
+  return (
+    <View style={styles.chart}>
+      <LineChart
+        data={points}
+        xKey="time"
+        series={SERIES}
+        width={width}
+        height={CHART_HEIGHT}
+        theme={createChartTheme(script)}
+        yDomain={getWeightAxisRange(points)}
+        area
+        showHorizontalGridLines
+        legend={false}
+        dots={points.length <= MAX_DOT_COUNT && DOTS}
+        activeDot={ACTIVE_DOT}
+        labelStrategy="show"
+        formatXLabel={formatDateLabel}
+        formatYLabel={(kg) => formatNumber(kg)}
+        selectedIndex={points.indexOf(selectedPoint)}
+        interaction={{
+          mode: 'tap',
+          deselectOnOutsidePress: false,
+          onSelect: ({ index }) => onSelect(points[index]),
+        }}
+        accessibilityLabel={description}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { direction: 'ltr', marginHorizontal: -CHART_OUTSET },
+});

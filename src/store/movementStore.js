@@ -1,0 +1,71 @@
+import {
+  deleteActiveSession,
+  deleteMovementSession,
+  getActiveSession,
+  listMovementSessions,
+  saveActiveSession,
+  saveMovementSession,
+} from '../database/movementRepository';
+import { toFinishedSession } from '../domain/movementSession';
+import { defineStore } from './storeRegistry';
+
+/** Each tap is stored at once, so `activeSession` survives the end of the process. */
+export const useMovementStore = defineStore(
+  (set, get, { database, services: { clock, haptics, random } }) => {
+    function setActiveSession(activeSession) {
+      saveActiveSession(database, activeSession);
+      set({ activeSession });
+    }
+
+    function updateTapTimes(getTapTimes) {
+      const { activeSession } = get();
+      if (activeSession)
+        setActiveSession({ ...activeSession, tapTimes: getTapTimes(activeSession.tapTimes) });
+    }
+
+    return {
+      sessions: listMovementSessions(database),
+      activeSession: getActiveSession(database),
+
+      /** Starts a session unless one is running. */
+      startSession() {
+        if (!get().activeSession) setActiveSession({ startedAt: clock.getNow().toISOString(), tapTimes: [] });
+      },
+
+      addTap() {
+        updateTapTimes((tapTimes) => [...tapTimes, clock.getNow().toISOString()]);
+        haptics.confirmTap();
+      },
+
+      undoTap: () => updateTapTimes((tapTimes) => tapTimes.slice(0, -1)),
+
+      finishSession(finishedAt = clock.getNow()) {
+        const { activeSession } = get();
+        if (!activeSession) return;
+        database.runInTransaction(() => {
+          saveMovementSession(database, {
+            id: random.createUuid(),
+            ...toFinishedSession(activeSession, finishedAt),
+          });
+          deleteActiveSession(database);
+        });
+        set({ activeSession: null, sessions: listMovementSessions(database) });
+      },
+
+      discardSession() {
+        deleteActiveSession(database);
+        set({ activeSession: null });
+      },
+
+      deleteSession(id) {
+        deleteMovementSession(database, id);
+        set({ sessions: listMovementSessions(database) });
+      },
+
+      restoreSession(session) {
+        saveMovementSession(database, session);
+        set({ sessions: listMovementSessions(database) });
+      },
+    };
+  },
+);
