@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { Diagram } from '../diagrams/Diagram';
 import { Callout } from './Callout';
 import { Checklist } from './Checklist';
 import { Phrase } from './Phrase';
@@ -26,6 +27,7 @@ const BLOCK_COMPONENTS = {
     </View>
   ),
   checklist: ({ block }) => <Checklist checklistId={block.checklistId} />,
+  diagram: ({ block }) => <Diagram diagramId={block.diagramId} />,
 };
 
 /** Splits `blocks` before each heading. */

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Illustration } from '../../components/Illustration';
+import { SPACING } from '../../constants/theme';
+import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
+
+/** The spot illustration and the opening sentence of a Learn `section`. */
+export function SectionIntro({ section }) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.intro}>
+      <Illustration source={SPOT_IMAGES[section]} size={96} />
+      <AppText style={styles.text}>{t(`learn.sections.${section}.intro`)}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xs },
+  text: { flex: 1 },
+});

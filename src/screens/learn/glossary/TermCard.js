@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { BookmarkButton } from '../../../components/BookmarkButton';
+import { Card } from '../../../components/Card';
+import { RichText } from '../../../components/content/RichText';
+import { NoVoiceNote, SpeakButton } from '../../../components/content/SpeakButton';
+import { getTermHeadword } from '../../../components/content/TermSheet';
+import { SPACING } from '../../../constants/theme';
+import { useSpeech } from '../../../store/useSpeech';
+
+function TermHeader({ term }) {
+  const speech = useSpeech('de');
+  const headword = getTermHeadword(term);
+
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.names}>
+          <AppText variant="section" role="heading" aria-level={2} isGerman>
+            {headword}
+          </AppText>
+          {term.fullForm && (
+            <AppText variant="small" color="secondary" isGerman>
+              {term.fullForm}
+            </AppText>
+          )}
+          <AppText variant="label" color="blue">
+            {term.translation}
+          </AppText>
+        </View>
+        <SpeakButton speech={speech} text={term.fullForm ?? headword} />
+        <BookmarkButton targetType="term" targetId={term.id} variant="plain" />
+      </View>
+      <NoVoiceNote speech={speech} />
+    </>
+  );
+}
+
+export function TermCard({ term }) {
+  return (
+    <Card style={styles.card}>
+      {/* The key resets the speech state when FlashList recycles the card for another term. */}
+      <TermHeader key={term.id} term={term} />
+      <RichText markup={term.explanation} variant="small" color="secondary" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, marginBottom: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'flex-start', marginEnd: -SPACING.sm },
+  names: { flex: 1, paddingEnd: SPACING.xs },
+});

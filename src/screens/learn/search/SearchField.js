@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { AppTextInput } from '../../../components/forms/AppTextInput';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { Touchable } from '../../../components/Touchable';
+import { COLORS, RADII, SHADOWS, SPACING } from '../../../constants/theme';
+import { useLocale } from '../../../i18n/LocaleProvider';
+
+const FIELD_HEIGHT = 48;
+const MAX_QUERY_LENGTH = 80;
+
+function usePlaceholder() {
+  const { t } = useTranslation();
+  const { language } = useLocale();
+  if (language === 'de') return t('learn.search.title');
+  return t('learn.search.placeholder', { language: t(`common.languageNames.${language}`) });
+}
+
+export function SearchField({ query, onChangeQuery, autoFocus }) {
+  const { t } = useTranslation();
+  const placeholder = usePlaceholder();
+
+  return (
+    <View style={styles.field}>
+      <Icon name="magnify" color={COLORS.secondaryText} />
+      <AppTextInput
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        value={query}
+        onChangeText={onChangeQuery}
+        maxLength={MAX_QUERY_LENGTH}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {query !== '' && (
+        <IconButton
+          icon="close-circle"
+          tone="grey"
+          label={t('learn.search.clear')}
+          onPress={() => onChangeQuery('')}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A button that looks like an empty `SearchField`. */
+export function SearchButton({ onPress }) {
+  const placeholder = usePlaceholder();
+
+  return (
+    <Touchable onPress={onPress} style={styles.field}>
+      <Icon name="magnify" color={COLORS.secondaryText} />
+      <AppText color="secondary" style={styles.placeholder}>
+        {placeholder}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: FIELD_HEIGHT,
+    paddingStart: 14,
+    paddingEnd: SPACING.xs,
+    borderRadius: RADII.control,
+    backgroundColor: COLORS.surface,
+    ...SHADOWS.card,
+  },
+  input: { flex: 1, minWidth: 0, minHeight: FIELD_HEIGHT },
+  placeholder: { flex: 1, paddingVertical: SPACING.xs },
+});

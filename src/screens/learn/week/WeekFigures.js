@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Footnote } from '../../../components/Footnote';
+import { Illustration } from '../../../components/Illustration';
+import { useWeekFigures } from '../../../components/useWeekFigures';
+import { SPACING } from '../../../constants/theme';
+import { SIZE_IMAGES } from '../../../data/illustrations/sizeImages';
+
+const SIZE_PICTURE_SIZE = 64;
+
+function Figure({ caption, children }) {
+  return (
+    <View accessible style={styles.figure}>
+      <View style={styles.value}>{children}</View>
+      <AppText variant="caption" color="secondary" isCentered>
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+/** The size comparison, length and weight of a `weeks` record. */
+export function WeekFigures({ record }) {
+  const { t } = useTranslation();
+  const { length, weight } = useWeekFigures(record);
+
+  const renderValue = (value, isUpperBound) => (
+    <AppText variant={isUpperBound ? 'section' : 'heading'} isCentered maxFontSizeMultiplier={1.4}>
+      {value}
+    </AppText>
+  );
+
+  return (
+    <View style={styles.container}>
+      <Card style={styles.card}>
+        <Figure caption={record.sizeItem}>
+          <Illustration source={SIZE_IMAGES[record.week]} size={SIZE_PICTURE_SIZE} />
+        </Figure>
+        <Figure caption={t(`learn.week.lengthTypes.${record.lengthType}`)}>
+          {renderValue(length, record.isLengthUpperBound)}
+        </Figure>
+        <Figure caption={t('learn.week.weight')}>{renderValue(weight, record.isWeightUpperBound)}</Figure>
+      </Card>
+      <Footnote>{t('learn.week.estimateNote')}</Footnote>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.xs },
+  card: { flexDirection: 'row', gap: SPACING.xs, padding: SPACING.sm, paddingBottom: SPACING.md },
+  figure: { flex: 1 },
+  value: { minHeight: SIZE_PICTURE_SIZE, alignItems: 'center', justifyContent: 'center' },
+});
