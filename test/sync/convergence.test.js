@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { eraseDatabase } from '../../src/database/databaseLifecycle';
 import { getDevice } from '../../src/database/localVersion';
 import { deletePairing } from '../../src/sync/pairingStore';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { listRecords } from '../../src/database/syncRepository';
 import { createFrameCipher } from '../../src/sync/frameCipher';
 import { decodeFrame, encodeFrame, FRAME_TYPE, MAX_FRAME_SIZE } from '../../src/sync/frames';

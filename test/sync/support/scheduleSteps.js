@@ -1,5 +1,5 @@
 // The steps of a random schedule. `edit` steps run on one phone; `sync` steps may contain further edits.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   deleteAppointments,
   listAppointments,
