@@ -51,6 +51,7 @@ export const SHADOWS = {
   action: { boxShadow: '0 6px 16px rgba(37, 99, 181, 0.28)' },
   overlay: { boxShadow: '0 8px 24px rgba(46, 58, 89, 0.28)' },
   picture: { boxShadow: '0 12px 32px rgba(224, 85, 122, 0.28)' },
+  tapTarget: { boxShadow: '0 0 0 12px rgba(224, 85, 122, 0.14)' },
   tabBar: { boxShadow: '0 -2px 12px rgba(46, 58, 89, 0.06)' },
 };
 
