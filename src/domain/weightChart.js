@@ -1,7 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
 
 const MAX_POINT_COUNT = 60;
-const AXIS_MARGIN_KG = 0.3;
+/** Without a margin, a change of a few hundred grams would fill the chart's height. */
+const AXIS_MARGIN_KG = 1;
 
 function getExtremeEntries(entries) {
   const lowest = entries.reduce((result, entry) => (entry.kg < result.kg ? entry : result));

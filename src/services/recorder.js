@@ -39,6 +39,7 @@ export function createRecorder() {
   async function start() {
     await setAudioMode({ allowsRecording: true });
     hasFailed = false;
+    // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a module namespace.
     nativeRecorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
     // After an error Android still reports isRecording.
     nativeRecorder.addListener('recordingStatusUpdate', ({ hasError }) => {

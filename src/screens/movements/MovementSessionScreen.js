@@ -64,5 +64,11 @@ export function MovementSessionScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  counter: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+  counter: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    paddingTop: SPACING.md,
+  },
 });

@@ -1,14 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { COLORS, RADII, SHADOWS, SPACING, TONES } from '../../constants/theme';
 
-const MAX_DIAMETER = 300;
+const MAX_DIAMETER = 290;
 const WINDOW_HEIGHT_RATIO = 0.38;
-const GRADIENT_COLORS = [COLORS.progress, TONES.coral.color];
-const GRADIENT_LOCATIONS = [0, 0.55];
+const GRADIENT_COLORS = [COLORS.surface, TONES.coral.tint];
 
 /** The round button that counts movements. It looks the same at every `count`. */
 export function TapTarget({ count, onPress }) {
@@ -19,41 +19,29 @@ export function TapTarget({ count, onPress }) {
     <Touchable
       aria-label={[t('me.movements.tap'), t('me.movements.count', { count })].join(t('common.listSeparator'))}
       onPress={onPress}
-      style={[styles.halo, { minWidth: diameter, minHeight: diameter }]}
+      style={[styles.target, { minWidth: diameter, minHeight: diameter }]}
     >
-      <View style={styles.disc}>
-        <LinearGradient
-          colors={GRADIENT_COLORS}
-          locations={GRADIENT_LOCATIONS}
-          start={{ x: 0.1, y: 0 }}
-          end={{ x: 0.9, y: 1 }}
-          style={[StyleSheet.absoluteFill, styles.gradient]}
-        />
-        <AppText variant="display" color="inverse" maxFontSizeMultiplier={1.2} style={styles.count}>
-          {count}
-        </AppText>
-        <AppText variant="label" color="inverse" isCentered style={{ maxWidth: diameter * 0.66 }}>
-          {t('me.movements.tap')}
-        </AppText>
-      </View>
+      <LinearGradient colors={GRADIENT_COLORS} style={[StyleSheet.absoluteFill, styles.gradient]} />
+      <Icon name="gesture-tap" size={32} color={COLORS.progress} />
+      <AppText variant="display" color="coral" maxFontSizeMultiplier={1.2} style={styles.count}>
+        {count}
+      </AppText>
+      <AppText variant="label" isCentered style={{ maxWidth: diameter * 0.66 }}>
+        {t('me.movements.tap')}
+      </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  halo: {
-    alignSelf: 'center',
-    padding: SPACING.lg,
-    borderRadius: RADII.round,
-    backgroundColor: COLORS.track,
-  },
-  disc: {
-    flexGrow: 1,
+  target: {
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.lg,
     borderRadius: RADII.round,
-    ...SHADOWS.overlay,
+    borderWidth: 6,
+    borderColor: COLORS.progress,
+    ...SHADOWS.tapTarget,
   },
   gradient: { borderRadius: RADII.round },
   count: { fontSize: 72, lineHeight: 84 },

@@ -53,8 +53,14 @@ export function StoryText({ story, currentIndex }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xl },
   cover: { alignSelf: 'center', width: '76%', aspectRatio: 4 / 3, borderRadius: RADII.dialog },
-  title: { paddingTop: SPACING.xl, paddingBottom: SPACING.md, paddingHorizontal: SPACING.md },
-  paragraph: { paddingHorizontal: SPACING.md, paddingVertical: 10, borderRadius: RADII.control },
-  currentParagraph: { backgroundColor: TONES.night.tint },
+  // The opaque backgrounds keep the moon from showing through text that scrolls over the sky.
+  title: {
+    backgroundColor: NIGHT_COLORS.background,
+    marginTop: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.md,
+  },
+  paragraph: { paddingHorizontal: SPACING.md, paddingVertical: 10, backgroundColor: NIGHT_COLORS.background },
+  currentParagraph: { borderRadius: RADII.control, backgroundColor: TONES.night.tint },
   text: { color: NIGHT_COLORS.text },
 });
