@@ -36,6 +36,7 @@ function AndroidTimePicker({ value, onChange, onClose }) {
         onClose();
       },
       onDismiss: onClose,
+      onError: onClose,
     });
   });
 

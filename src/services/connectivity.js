@@ -7,7 +7,7 @@ export function createConnectivity() {
   return {
     /** An unknown state (null) counts as connected, so that a link is never held back without cause. */
     isConnected: async () => (await NetInfo.fetch()).isConnected !== false,
-    /** Calls `listener` on each change of the network state. Returns the function that unsubscribes. */
+    /** Calls `listener` at once and on each change of the network state. Returns the function that unsubscribes. */
     subscribe: (listener) => NetInfo.addEventListener(() => listener()),
   };
 }
