@@ -1,5 +1,5 @@
 import { Children, createContext, useContext } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { SCRIPT_FONTS } from '../constants/fonts';
 import { COLORS, TEXT_VARIANTS, TONES } from '../constants/theme';
 import { isolateDigitGroups, isolateLeftToRight, RIGHT_TO_LEFT_PARAGRAPH_START } from '../i18n/bidi';
@@ -7,6 +7,8 @@ import { useLocale } from '../i18n/LocaleProvider';
 
 const TEXT_COLORS = { primary: COLORS.text, secondary: COLORS.secondaryText, inverse: COLORS.inverseText };
 const GERMAN_PROPS = { accessibilityLanguage: 'de', lang: 'de' };
+/** iOS mirrors an explicit 'left' with the layout, but not its default. Android mirrors its default too. */
+const START_ALIGNMENT = Platform.select({ ios: { textAlign: 'left' } });
 
 const IsNestedContext = createContext(false);
 
@@ -23,6 +25,7 @@ function getParagraphStyle({ variant = 'body', weight, color = 'primary' }, { sc
     lineHeight: Math.round(lineHeight * lineHeightFactor),
     color: getColor(color),
     writingDirection: direction,
+    ...START_ALIGNMENT,
   };
 }
 

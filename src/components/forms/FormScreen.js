@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { Screen } from '../Screen';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 /** The screen of a `useForm` form. It has the save button and asks before changes are discarded. */
 export function FormScreen({ form, saveLabel, children, ...screenProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
+  const scrollRef = useFocusedInputScroll();
 
   usePreventRemove(form.isDirty, ({ data }) => {
     if (form.isClosingRef.current) navigation.dispatch(data.action);
@@ -17,7 +19,11 @@ export function FormScreen({ form, saveLabel, children, ...screenProps }) {
   });
 
   return (
-    <Screen footer={<Button label={saveLabel ?? t('common.save')} onPress={form.submit} />} {...screenProps}>
+    <Screen
+      footer={<Button label={saveLabel ?? t('common.save')} onPress={form.submit} />}
+      scrollRef={scrollRef}
+      {...screenProps}
+    >
       {children}
       {blockedAction && (
         <ConfirmDialog
