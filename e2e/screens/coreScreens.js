@@ -166,10 +166,16 @@ export const CORE_SCREENS = [
     birth: 'settings.birth.title',
     ended: 'settings.ended.title',
     disclaimer: 'settings.disclaimer',
+    licences: 'settings.licences.title',
     'delete-all': 'settings.deleteAll.title',
   }).map(([name, key]) => ({
     name: `settings-${name}`,
     options: TYPICAL,
     open: runSteps(openSettings, pressKeys(key)),
   })),
+  {
+    name: 'settings-licence-text',
+    options: TYPICAL,
+    open: runSteps(openSettings, pressKeys('settings.licences.title'), (app) => app.press('Rubik')),
+  },
 ];

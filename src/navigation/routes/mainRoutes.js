@@ -21,6 +21,7 @@ export const MAIN_ROUTES = {
   Birth: () => require('../../screens/settings/BirthScreen').BirthScreen,
   PregnancyEnded: () => require('../../screens/settings/PregnancyEndedScreen').PregnancyEndedScreen,
   Disclaimer: () => require('../../screens/settings/DisclaimerScreen').DisclaimerScreen,
+  Licences: () => require('../../screens/settings/LicencesScreen').LicencesScreen,
   ...LEARN_ROUTES,
   ...ME_ROUTES,
 };

@@ -78,6 +78,12 @@ export function SettingsScreen({ navigation }) {
           title={t('settings.disclaimer')}
           onPress={() => navigation.navigate('Disclaimer')}
         />
+        <ListRow
+          icon="file-document-outline"
+          tone="grey"
+          title={t('settings.licences.title')}
+          onPress={() => navigation.navigate('Licences')}
+        />
       </RowGroup>
       <Footnote>{t('settings.version', { version: appVersion })}</Footnote>
       {isDeleteDialogOpen && <DeleteAllDialog onClose={() => setIsDeleteDialogOpen(false)} />}
