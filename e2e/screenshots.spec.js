@@ -6,7 +6,6 @@ import { SCREENS } from './screens';
 import { openApp } from './support/previewApp';
 
 const MAX_FULL_HEIGHT = 3600;
-const SETTLING_TIME_MS = 400;
 
 const languages = process.env.LANGUAGES?.split(',') ?? LANGUAGE_CODES;
 const viewportName = process.env.VIEWPORT ?? '390x844';
@@ -29,13 +28,13 @@ for (const language of languages) {
       const basePath = `screenshots/${language}-${viewportName}/${name}`;
       const app = await openApp(page, { ...options, language });
       await open?.(app);
-      await page.waitForTimeout(SETTLING_TIME_MS);
+      await app.waitUntilSettled();
       await page.screenshot({ path: `${basePath}.png` });
 
       const hiddenHeight = await page.evaluate(measureHiddenHeight);
       if (hiddenHeight === 0) return;
       await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, MAX_FULL_HEIGHT) });
-      await page.waitForTimeout(SETTLING_TIME_MS);
+      await app.waitUntilSettled();
       await page.screenshot({ path: `${basePath}.full.png` });
     });
   }

@@ -3,6 +3,7 @@ import { createI18n } from '../../src/i18n/createI18n';
 import { createFormats } from '../../src/i18n/formats';
 
 const DEFAULT_NOW = '2027-01-10T09:00';
+const SETTLING_TIME_MS = 400;
 const DIRECTION_MARKS = '[\\u200f\\u2066-\\u2069]*';
 
 /** Returns a pattern for `text` that ignores the direction marks of Arabic and the kind of space. */
@@ -33,6 +34,8 @@ export async function openApp(page, { language = 'en', now = DEFAULT_NOW, ...opt
     getControl,
     getText: (text) => page.getByText(createTextPattern(text)).filter({ visible: true }).last(),
     press,
+    /** Waits for images, list measurement and a dialog's fade, none of which the page signals. */
+    waitUntilSettled: () => page.waitForTimeout(SETTLING_TIME_MS),
     openTab: (tabName) => press(t(`common.tabs.${tabName}`), 'tab'),
     fill: (label, text) => getControl('textbox', label).fill(text),
     pressDate: (date) => press(formatDate(date, 'fullWeekdayDate')),

@@ -1,5 +1,5 @@
-import { addDaysToDate, countDaysBetween, DAYS_PER_WEEK } from './calendarDate';
-import { getWeekStartDate } from './gestationalAge';
+import { addDaysToDate, DAYS_PER_WEEK } from './calendarDate';
+import { getGestationalAgeOnDate, getWeekStartDate } from './gestationalAge';
 import { getPlanningDates } from './planningDates';
 import { getAnchor } from './taskSchedule';
 
@@ -15,8 +15,7 @@ export function scheduleMilestones(milestones, profile) {
     .map((milestone) => {
       const { anchorDate, isProvisional } = getAnchor(milestone, profile);
       const date = planningDates[milestone.dateId] ?? getWeekStartDate(anchorDate, milestone.week);
-      const weekOffset = Math.floor(countDaysBetween(anchorDate, date) / DAYS_PER_WEEK);
-      const weekStartDate = addDaysToDate(anchorDate, weekOffset * DAYS_PER_WEEK);
+      const weekStartDate = getWeekStartDate(anchorDate, getGestationalAgeOnDate(anchorDate, date).week);
       return { ...milestone, date, weekStartDate, isProvisional };
     })
     .filter(

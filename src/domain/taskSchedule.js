@@ -1,5 +1,5 @@
 import { addDaysToDate, getEarlierDate } from './calendarDate';
-import { getWeekStartDate } from './gestationalAge';
+import { getGestationalAgeOnDate, getWeekStartDate } from './gestationalAge';
 
 /** A personal task is due now from this many days before its date. */
 const PERSONAL_TASK_LEAD_DAY_COUNT = 14;
@@ -18,12 +18,15 @@ function getWindowEndDate(task, anchorDate, { birthDate }, planningDates) {
   return isCappedByBirth ? getEarlierDate(deadline, birthDate) : deadline;
 }
 
-/** Returns a bundled task's inclusive window as `{ startDate, endDate, isProvisional }`. */
+/** Returns a bundled task's inclusive window: `{ startDate, endDate, startWeek, endWeek, isProvisional }`. */
 export function getTaskWindow(task, profile, planningDates) {
   const { anchorDate, isProvisional } = getAnchor(task, profile);
-  const startDate = planningDates[task.startDateId] ?? getWeekStartDate(anchorDate, task.windowStartWeek);
   const endDate = getWindowEndDate(task, anchorDate, profile, planningDates);
-  return { startDate: getEarlierDate(startDate, endDate), endDate, isProvisional };
+  const plannedStartDate =
+    planningDates[task.startDateId] ?? getWeekStartDate(anchorDate, task.windowStartWeek);
+  const startDate = getEarlierDate(plannedStartDate, endDate);
+  const getWeek = (date) => getGestationalAgeOnDate(anchorDate, date).week;
+  return { startDate, endDate, startWeek: getWeek(startDate), endWeek: getWeek(endDate), isProvisional };
 }
 
 /**

@@ -3,7 +3,7 @@ const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** Digit groups that read left to right as one unit: "SSW 20+3", "21. SSW", "116 117", "0800 40 40 020". */
-const DIGIT_GROUPS = /(?:SSW )?\d+(?:[+ ]\d+)+|\d+\. SSW/g;
+const DIGIT_GROUPS = /(?:SSW )?\d+(?:[+ ]\d+)+|(?:\d+\.–)?\d+\. SSW/g;
 
 export function isolateLeftToRight(text) {
   return `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;

@@ -26,7 +26,7 @@ export function TaskCaption({ item }) {
         t('plan.personal.caption')
       ) : (
         <>
-          <TermSpan termId={item.task.termId} isStatic /> • {getWeeksLabel(item.task)}
+          <TermSpan termId={item.task.termId} isStatic /> • {getWeeksLabel(item)}
         </>
       )}
     </AppText>

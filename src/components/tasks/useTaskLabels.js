@@ -18,12 +18,13 @@ export function useTaskLabels() {
   const { formatDate } = useLocale();
 
   /** Returns the window in weeks of pregnancy, or in weeks of life (from 1) for a task that counts from birth. */
-  function getWeeksLabel({ windowAnchor, windowStartWeek, windowEndWeek }) {
-    const isAfterBirth = windowAnchor === 'birthDate';
+  function getWeeksLabel({ task, window }) {
+    const isAfterBirth = task.windowAnchor === 'birthDate';
     const weekOffset = isAfterBirth ? DUE_WEEK - 1 : 0;
-    const weeks = { startWeek: windowStartWeek - weekOffset, endWeek: windowEndWeek - weekOffset };
-    const form = windowStartWeek === windowEndWeek ? 'single' : 'range';
-    return t(`plan.weeks.${isAfterBirth ? 'afterBirth' : 'pregnancy'}.${form}`, weeks);
+    const startWeek = (window?.startWeek ?? task.windowStartWeek) - weekOffset;
+    const endWeek = (window?.endWeek ?? task.windowEndWeek) - weekOffset;
+    const form = startWeek === endWeek ? 'single' : 'range';
+    return t(`plan.weeks.${isAfterBirth ? 'afterBirth' : 'pregnancy'}.${form}`, { startWeek, endWeek });
   }
 
   function getTimingKey({ timing, window, task }) {

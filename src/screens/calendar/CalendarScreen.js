@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { AppointmentRow } from '../../components/calendar/AppointmentRow';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '../../components/FloatingAddButton';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { MilestoneRow } from '../../components/MilestoneRow';
@@ -13,7 +14,6 @@ import { flattenSections, getSectionItemType, SectionListItem } from '../../comp
 import { getFirstDateOfMonth } from '../../domain/calendarDate';
 import { useAppointments } from '../../store/appointmentStore';
 import { useToday } from '../../store/clockStore';
-import { AddAppointmentButton, FLOATING_BUTTON_CLEARANCE } from './AddAppointmentButton';
 import { MonthCard } from './MonthCard';
 import { OrphanedNoteRow } from './OrphanedNoteRow';
 import { useAgendaSections } from './useAgendaSections';
@@ -53,7 +53,7 @@ export function CalendarScreen({ navigation }) {
       renderItem={({ item }) => <SectionListItem item={item} renderRow={renderRow} />}
       getItemType={getSectionItemType}
       ListFooterComponent={<View style={styles.clearance} />}
-      overlay={<AddAppointmentButton onPress={addAppointment} />}
+      overlay={<FloatingAddButton label={t('calendar.addAppointment')} onPress={addAppointment} />}
     >
       <TabTitle
         title={t('calendar.title')}

@@ -8,6 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { useWeekFigures } from '../../components/useWeekFigures';
 import { SPACING } from '../../constants/theme';
 import { SIZE_IMAGES } from '../../data/illustrations/sizeImages';
+import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useRecord } from '../../store/contentHooks';
 
@@ -63,7 +64,7 @@ export function CountdownCard({ age, dueDate }) {
   return (
     <Card style={styles.card}>
       <Countdown remainingDayCount={age.remainingDayCount} dueDate={dueDate} />
-      {week && <SizeComparison week={week} />}
+      {week ? <SizeComparison week={week} /> : <Illustration source={SPOT_IMAGES.dueDate} size={72} />}
     </Card>
   );
 }

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '../../components/FloatingAddButton';
 import { Footnote } from '../../components/Footnote';
-import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { SupportCards } from '../../components/profile/SupportCards';
 import { RowGroup } from '../../components/RowGroup';
@@ -38,18 +38,15 @@ export function PlanScreen({ navigation }) {
 
   const footer = (
     <View style={styles.footer}>
-      {!hasEnded && <OverdueSummary items={items} />}
-      <RowGroup>
-        <ListRow
-          icon="plus"
-          tone="green"
-          title={t('plan.personal.add')}
-          subtitle={t('plan.personal.addSubtitle')}
-          onPress={() => navigation.navigate('PersonalTask', { path })}
-        />
-        {!hasEnded && <TailoringRow />}
-      </RowGroup>
-      {!hasEnded && <Footnote>{t('plan.guidanceNote')}</Footnote>}
+      {!hasEnded && (
+        <>
+          <OverdueSummary items={items} />
+          <RowGroup>
+            <TailoringRow />
+          </RowGroup>
+          <Footnote>{t('plan.guidanceNote')}</Footnote>
+        </>
+      )}
     </View>
   );
 
@@ -60,6 +57,12 @@ export function PlanScreen({ navigation }) {
       renderItem={renderListItem}
       getItemType={getSectionItemType}
       ListFooterComponent={footer}
+      overlay={
+        <FloatingAddButton
+          label={t('plan.personal.add')}
+          onPress={() => navigation.navigate('PersonalTask', { path })}
+        />
+      }
     >
       <TabTitle
         title={t('plan.title')}
@@ -80,5 +83,5 @@ export function PlanScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: SPACING.md },
+  footer: { gap: SPACING.md, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

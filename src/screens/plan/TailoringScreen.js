@@ -40,15 +40,16 @@ export function TailoringScreen({ navigation }) {
   const saveAnswer = (questionId, answer) =>
     tryWrite(() => saveProfile(getTailoringChanges({ ...answers, [questionId]: answer }, profile)));
 
+  /** Storing the answers, even none, also takes the invitation off Home. */
+  async function showProposals() {
+    if (await tryWrite(() => saveProfile({ tailoringAnswers: answers })))
+      navigation.replace('TaskReview', { id: 'tailoring' });
+  }
+
   return (
     <Screen
       title={t('plan.tailoring.title')}
-      footer={
-        <Button
-          label={t('plan.tailoring.showProposals')}
-          onPress={() => navigation.replace('TaskReview', { id: 'tailoring' })}
-        />
-      }
+      footer={<Button label={t('plan.tailoring.showProposals')} onPress={showProposals} />}
     >
       <EmptyState spot="tailor" title={t('plan.tailoring.heading')} message={t('plan.tailoring.message')} />
       {subjects.map((subject) => (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Checklist } from '../../components/content/Checklist';
 import { ContentBlock } from '../../components/content/ContentBlocks';
@@ -11,7 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 
 /** Why a bundled task matters, its steps, office and cost, what to say and what to bring. */
-export function TaskInstructions({ task, tone }) {
+export function TaskInstructions({ task, tone, onSkip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -19,6 +20,15 @@ export function TaskInstructions({ task, tone }) {
     <>
       <Card title={t('plan.task.why')}>
         <RichText markup={task.why} />
+        {onSkip && (
+          <Button
+            variant="secondary"
+            tone="grey"
+            icon="minus-circle-outline"
+            label={t('plan.task.skip')}
+            onPress={onSkip}
+          />
+        )}
       </Card>
       <Card title={t('plan.task.steps')}>
         <TextList items={task.steps} tone={tone} isNumbered />

@@ -49,26 +49,17 @@ export function TaskScreen({ route }) {
         chips={
           <>
             <Chip icon="account-outline" tone={tone} label={t(`plan.parents.${task.parent}`)} />
-            <Chip tone={tone} label={getWeeksLabel(task)} />
+            <Chip tone={tone} label={getWeeksLabel(item)} />
             {task.isOptional && <Chip label={t('plan.task.optional')} />}
           </>
         }
       />
       <TaskDateCard item={item} tone={tone} />
       {!isOpen && relatedTasks}
-      <TaskInstructions task={task} tone={tone} />
+      <TaskInstructions task={task} tone={tone} onSkip={isOpen && (() => changeStatus([item], 'skipped'))} />
       <LinkSection linkIds={task.linkIds} />
       {isOpen && relatedTasks}
       <ArticleSection articleIds={task.articleIds} />
-      {isOpen && (
-        <Button
-          variant="pill"
-          tone="grey"
-          icon="minus-circle-outline"
-          label={t('plan.task.skip')}
-          onPress={() => changeStatus([item], 'skipped')}
-        />
-      )}
       <SourcesNote sources={task.sources} factsDate={task.factsDate} />
     </Screen>
   );

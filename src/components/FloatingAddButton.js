@@ -1,19 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { COLORS, RADII, SHADOWS, SPACING, TONES } from '../../constants/theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { COLORS, RADII, SHADOWS, SPACING, TONES } from '../constants/theme';
 
 const BUTTON_SIZE = 58;
 
 /** The space that a list keeps after its last row, so that the button covers none. */
 export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE - SPACING.sm;
 
-export function AddAppointmentButton({ onPress }) {
-  const { t } = useTranslation();
-
+/** The `overlay` of a tab's `ListScreen`. */
+export function FloatingAddButton({ label, onPress }) {
   return (
-    <Touchable aria-label={t('calendar.addAppointment')} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name="plus" size={28} color={COLORS.inverseText} />
     </Touchable>
   );
