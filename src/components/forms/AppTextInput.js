@@ -12,6 +12,7 @@ export function AppTextInput({ style, ...inputProps }) {
     color: COLORS.text,
     textAlign: isRightToLeft ? 'right' : 'left',
     writingDirection: direction,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   };
   return <TextInput placeholderTextColor={COLORS.secondaryText} style={[textStyle, style]} {...inputProps} />;
