@@ -16,7 +16,7 @@ export const openSearch = runSteps(openTab('Learn'), (app) =>
 
 const openArticle = (section, id) =>
   runSteps(openSection(section), (app) => app.press(app.getRecord('articles', id).title));
-const openBookmarks = runSteps(openTab('Me'), pressKeys('learn.bookmarks.title'));
+const openBookmarks = runSteps(openTab('Me'), pressKeys('me.bookmarks.title'));
 const addBookmarks = runSteps(
   openWeek,
   pressKeys('common.addBookmark', 'common.back'),

@@ -7,7 +7,10 @@ const UNSPACED_IDEOGRAPHS = /^[\u4e00-\u9fff]{4,}$/;
 
 /** The kinds of match, best first. */
 const MATCH_RULES = [
-  { isNameMatch: true, test: ({ names }, { phrase }) => names.includes(phrase) },
+  {
+    isNameMatch: true,
+    test: ({ names }, { phrase, unspacedPhrase }) => names.includes(phrase) || names.includes(unspacedPhrase),
+  },
   {
     isNameMatch: true,
     test: ({ nameText }, { wordStarts }) => includesAll(nameText, wordStarts.map(endWord)),
@@ -44,6 +47,7 @@ function parseQuery(query) {
   const startWord = (word) => (LATIN_WORD.test(word) ? ` ${word}` : word);
   return {
     phrase,
+    unspacedPhrase: phrase.replace(/ /g, ''),
     wordStarts: words.map(startWord),
     infixes: words.map((word) => (word.length < MIN_INFIX_LENGTH ? startWord(word) : word)),
   };

@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRecord } from '../../store/contentHooks';
 import { Chip } from '../Chip';
 import { TermSpan } from '../content/RichText';
 import { DiagramFrame } from './DiagramFrame';
@@ -42,6 +43,15 @@ const GROUPS = [
   },
 ];
 
+function TermTitle({ termId }) {
+  const { translation } = useRecord('glossary', termId);
+  return (
+    <>
+      <TermSpan termId={termId} /> • {translation}
+    </>
+  );
+}
+
 export function LeaveAndBenefitsDiagram() {
   const { t } = useTranslation();
   const tickLabels = Object.keys(TICKS).map((tick) => t(`learn.diagrams.leaveAndBenefits.ticks.${tick}`));
@@ -55,7 +65,7 @@ export function LeaveAndBenefitsDiagram() {
           {rows.map((row) => (
             <TimelineRow
               key={row.id}
-              title={<TermSpan termId={row.termId} />}
+              title={<TermTitle termId={row.termId} />}
               caption={t(`learn.diagrams.leaveAndBenefits.rows.${row.id}`)}
               tone={tone}
               bars={row.bars}

@@ -16,13 +16,13 @@ export const MEASUREMENT_VIEWS = [
     id: 'head',
     section: {
       outline:
-        'M50 14 C52 10 48 10 50 8 C53 8 54 13 56 15 C70 19 77 33 77 47 C82 44 82 57 77 58 C76 76 65 88 50 88 C35 88 24 76 23 58 C18 57 18 44 23 47 C23 33 30 19 44 15 C46 13 47 8 50 8 Z',
-      details: 'M44 26 C32 32 30 44 32 56 C33 68 38 74 44 77 M56 26 C68 32 70 44 68 56 C67 68 62 74 56 77',
+        'M50 17 A30 35 0 1 1 49.9 17 Z M44 19 C45 7 55 7 56 19 Z M22 56 C11 59 11 42 22 44 Z M78 44 C89 42 89 59 78 56 Z',
+      details: 'M62 70 C62 66 68 66 68 70 C68 76 58 77 57 70 C56 62 68 59 72 66',
     },
     measurements: [
-      { termId: 'bpd', line: 'solid', path: 'M24 52 H76 M24 48 V56 M76 48 V56' },
-      { termId: 'fod', line: 'dashed', path: 'M50 16 V87' },
-      { termId: 'ku', line: 'dotted', path: 'M50 14 A27.5 37 0 1 1 49.9 14' },
+      { termId: 'bpd', line: 'solid', path: 'M21 52 H79 M21 48 V56 M79 48 V56' },
+      { termId: 'fod', line: 'dashed', path: 'M50 18 V86' },
+      { termId: 'ku', line: 'dotted', path: 'M50 17 A30 35 0 1 1 49.9 17' },
     ],
   },
   {

@@ -1,6 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { foldSearchText } from '../../../domain/textFolding';
 import { useRecords } from '../../../store/contentHooks';
 import { useSearch } from '../../../store/useSearch';
 import { NoResults } from '../search/NoResults';
@@ -10,26 +9,19 @@ import { TermCard } from './TermCard';
 
 const renderTerm = ({ item }) => <TermCard term={item} />;
 
-function sortAlphabetically(terms) {
-  return terms
-    .map((term) => ({ term, sortKey: foldSearchText(term.germanTerm) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ term }) => term);
-}
-
+/** The terms keep the order of the content, which starts with the basics. A to Z would open with "Abort". */
 export function GlossaryScreen() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const results = useSearch(query, 'term');
   const terms = useRecords('glossary');
-  const sortedTerms = useMemo(() => sortAlphabetically(terms), [terms]);
 
   return (
     <SearchableListScreen
       title={t('learn.sections.glossary.title')}
       query={query}
       onChangeQuery={setQuery}
-      data={results?.map(({ record }) => record) ?? sortedTerms}
+      data={results?.map(({ record }) => record) ?? terms}
       renderItem={renderTerm}
       ListEmptyComponent={<NoResults query={query} isFiltered />}
     >

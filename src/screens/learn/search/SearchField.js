@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -5,10 +6,10 @@ import { AppTextInput } from '../../../components/forms/AppTextInput';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
-import { COLORS, RADII, SHADOWS, SPACING } from '../../../constants/theme';
+import { COLORS, RADII, SHADOWS, SPACING, TONES } from '../../../constants/theme';
 import { useLocale } from '../../../i18n/LocaleProvider';
 
-const FIELD_HEIGHT = 48;
+const FIELD_HEIGHT = 46;
 const MAX_QUERY_LENGTH = 80;
 
 function usePlaceholder() {
@@ -21,9 +22,10 @@ function usePlaceholder() {
 export function SearchField({ query, onChangeQuery, autoFocus }) {
   const { t } = useTranslation();
   const placeholder = usePlaceholder();
+  const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isFocused && styles.focusedField]}>
       <Icon name="magnify" color={COLORS.secondaryText} />
       <AppTextInput
         role="searchbox"
@@ -31,6 +33,8 @@ export function SearchField({ query, onChangeQuery, autoFocus }) {
         placeholder={placeholder}
         value={query}
         onChangeText={onChangeQuery}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         maxLength={MAX_QUERY_LENGTH}
         autoFocus={autoFocus}
         autoCapitalize="none"
@@ -73,9 +77,12 @@ const styles = StyleSheet.create({
     paddingStart: 14,
     paddingEnd: SPACING.xs,
     borderRadius: RADII.control,
+    borderWidth: 1.5,
+    borderColor: COLORS.surface,
     backgroundColor: COLORS.surface,
     ...SHADOWS.card,
   },
+  focusedField: { borderColor: TONES.blue.color },
   input: { flex: 1, minWidth: 0, minHeight: FIELD_HEIGHT },
   placeholder: { flex: 1, paddingVertical: SPACING.xs },
 });

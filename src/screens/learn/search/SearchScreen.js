@@ -55,7 +55,7 @@ export function SearchScreen({ route }) {
             <NoResults query={query} />
           ) : (
             <EmptyState
-              spot="search"
+              spot="glossary"
               title={t('learn.search.startTitle')}
               message={t('learn.search.startMessage')}
             />

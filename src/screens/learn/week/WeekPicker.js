@@ -56,7 +56,11 @@ export function WeekPicker({ selectedWeek, currentWeek, onSelect }) {
   }, [selectedCenter, viewportWidth, contentWidth, isMotionReduced]);
 
   return (
-    <View role="radiogroup" aria-label={t('learn.week.pickerLabel')} style={styles.picker}>
+    <View
+      role="radiogroup"
+      aria-label={t('learn.week.pickerLabel')}
+      style={[styles.picker, { direction: 'ltr' }]}
+    >
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -80,7 +84,7 @@ export function WeekPicker({ selectedWeek, currentWeek, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  picker: { direction: 'ltr', paddingBottom: SPACING.sm },
+  picker: { paddingBottom: SPACING.sm },
   options: { gap: OPTION_GAP, paddingHorizontal: EDGE_PADDING },
   option: {
     width: OPTION_SIZE,
