@@ -41,7 +41,7 @@ test('acceptance check 6: a named recording of 5 s appears in the list and plays
   await press('Save');
   await press('Play: Good night');
 
-  expect(screen.getByText('Mum • 0:05 • Today')).toBeOnTheScreen();
+  expect(screen.getByText('0:05 • Today • Mum')).toBeOnTheScreen();
   expect([...app.services.player.playingFileNames]).toEqual([listRecordings(app.database)[0].fileName]);
 });
 

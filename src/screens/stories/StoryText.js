@@ -51,16 +51,16 @@ export function StoryText({ story, currentIndex }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xl },
-  cover: { alignSelf: 'center', width: '76%', aspectRatio: 4 / 3, borderRadius: RADII.dialog },
+  content: { paddingTop: SPACING.sm, paddingBottom: SPACING.xl },
+  cover: { alignSelf: 'center', width: '72%', aspectRatio: 4 / 3, borderRadius: RADII.dialog },
   // The opaque backgrounds keep the moon from showing through text that scrolls over the sky.
   title: {
     backgroundColor: NIGHT_COLORS.background,
     marginTop: SPACING.md,
     paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.xl,
   },
-  paragraph: { paddingHorizontal: SPACING.md, paddingVertical: 10, backgroundColor: NIGHT_COLORS.background },
-  currentParagraph: { borderRadius: RADII.control, backgroundColor: TONES.night.tint },
+  paragraph: { paddingHorizontal: SPACING.xl, paddingVertical: 10, backgroundColor: NIGHT_COLORS.background },
+  currentParagraph: { backgroundColor: TONES.night.tint },
   text: { color: NIGHT_COLORS.text },
 });

@@ -69,7 +69,7 @@ export function RecordingRow({ recording }) {
         )
       }
       title={name}
-      subtitle={joinLabels(speaker, formatTimer(durationSec), getDayLabel(toDateString(createdAt)))}
+      subtitle={joinLabels(formatTimer(durationSec), getDayLabel(toDateString(createdAt)), speaker)}
       trailing={
         <IconButton
           icon="pencil-outline"

@@ -1,10 +1,10 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { SCRIPT_FONTS } from '../../constants/fonts';
 import { COLORS, SPACING, TEXT_VARIANTS, TONES } from '../../constants/theme';
 import { getLabelledIndexes, getWeightAxisRange } from '../../domain/weightChart';
-import { RIGHT_TO_LEFT_PARAGRAPH_START } from '../../i18n/bidi';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useLogLabels } from '../me/useLogLabels';
 
@@ -51,11 +51,12 @@ export function WeightChart({ points, selectedPoint, onSelect }) {
 
   function formatDateLabel(time, index) {
     if (!labelledIndexes.includes(index)) return '';
-    return (isRightToLeft ? RIGHT_TO_LEFT_PARAGRAPH_START : '') + formatDate(points[index].date, 'shortDate');
+    // On Android react-native-svg draws text glyph by glyph, which does not join Arabic letters.
+    return isRightToLeft ? lightFormat(time, 'd/M') : formatDate(points[index].date, 'shortDate');
   }
 
   return (
-    <View style={styles.chart}>
+    <View style={[styles.chart, { direction: 'ltr' }]}>
       <LineChart
         data={points}
         xKey="time"
@@ -85,5 +86,5 @@ export function WeightChart({ points, selectedPoint, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { direction: 'ltr', marginHorizontal: -CHART_OUTSET },
+  chart: { marginHorizontal: -CHART_OUTSET },
 });
