@@ -29,5 +29,6 @@ module.exports = defineConfig({
     { name: 'journeys', testDir: 'e2e/journeys' },
     { name: 'screens', testMatch: 'screens.spec.js' },
     { name: 'screenshots', testMatch: 'screenshots.spec.js' },
+    { name: 'benchmark', testDir: 'scripts/benchmark', testMatch: 'screenBenchmark.js', timeout: 0 },
   ],
 });

@@ -1,14 +1,17 @@
 // Writes screenshots/<language>-<viewport>/<name>.png, and <name>.full.png for a screen that scrolls.
-// LANGUAGES=de,ar and VIEWPORT=320x568 narrow or change the run.
+// LANGUAGES=de,ar, VIEWPORT=320x568 and TEXT_SCALE=2 narrow or change the run.
 import { test } from '@playwright/test';
 import { LANGUAGE_CODES } from '../src/constants/languages';
 import { SCREENS } from './screens';
 import { openApp } from './support/previewApp';
+import { applyTextScale } from './support/textScale';
 
 const MAX_FULL_HEIGHT = 3600;
 
 const languages = process.env.LANGUAGES?.split(',') ?? LANGUAGE_CODES;
 const viewportName = process.env.VIEWPORT ?? '390x844';
+const textScale = Number(process.env.TEXT_SCALE ?? 1);
+const scaleSuffix = textScale === 1 ? '' : `-text${textScale * 100}`;
 const [width, height] = viewportName.split('x').map(Number);
 
 function measureHiddenHeight() {
@@ -25,7 +28,8 @@ test.use({ viewport: { width, height } });
 for (const language of languages) {
   for (const { name, options, open } of SCREENS) {
     test(`${name} ${language}`, async ({ page }) => {
-      const basePath = `screenshots/${language}-${viewportName}/${name}`;
+      const basePath = `screenshots/${language}-${viewportName}${scaleSuffix}/${name}`;
+      if (textScale !== 1) await page.addInitScript(applyTextScale, textScale);
       const app = await openApp(page, { ...options, language });
       await open?.(app);
       await app.waitUntilSettled();

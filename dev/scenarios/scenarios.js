@@ -1,7 +1,15 @@
 import { addDaysToDate, DAYS_PER_WEEK } from '../../src/domain/calendarDate';
 import { DUE_WEEK } from '../../src/domain/gestationalAge';
-import { seedInterruptedLogs, seedLogs } from './logSamples';
-import { completeTasks, seedAppointments, seedProfile } from './planSamples';
+import { seedInterruptedLogs, seedLogs, seedManyMovementSessions, seedManyWeights } from './logSamples';
+import { completeTasks, seedAppointments, seedManyAppointments, seedProfile } from './planSamples';
+import { seedInvalidAppointment, seedOrphanedNote, seedPartner } from './syncSamples';
+
+function seedBenchmark(context, { appointmentCount, logEntryCount }) {
+  seedProfile(context, 140);
+  seedManyAppointments(context, appointmentCount);
+  seedManyWeights(context, logEntryCount);
+  seedManyMovementSessions(context, logEntryCount);
+}
 
 /** Each scenario fills the database from `{ database, random, now, today }`. */
 export const SCENARIOS = {
@@ -16,11 +24,28 @@ export const SCENARIOS = {
     seedLogs(context);
   },
 
+  /** As `typical`, with a partner who deleted an appointment that has a private note. */
+  paired(context) {
+    SCENARIOS.typical(context);
+    seedPartner(context);
+    seedOrphanedNote(context);
+  },
+
+  /** Week 20 with an appointment that the other phone skips during a sync. */
+  invalidRecord(context) {
+    seedProfile(context, 140);
+    seedInvalidAppointment(context);
+  },
+
   /** A forgotten movement session and a recording without its file. */
   interruptedLogs(context) {
     seedProfile(context, 140);
     seedInterruptedLogs(context);
   },
+
+  benchmarkUsual: (context) => seedBenchmark(context, { appointmentCount: 10, logEntryCount: 300 }),
+
+  benchmarkLarge: (context) => seedBenchmark(context, { appointmentCount: 500, logEntryCount: 3000 }),
 
   nothingDue(context) {
     seedProfile(context, 140);

@@ -31,3 +31,11 @@ export function saveActiveSession(database, { startedAt, tapTimes }) {
 export function deleteActiveSession(database) {
   deleteRow(database, 'activeMovementSession', ACTIVE_SESSION_ID);
 }
+
+/** Replaces the running session with the finished `session`, both or neither. */
+export function finishActiveSession(database, session) {
+  database.runInTransaction(() => {
+    saveMovementSession(database, session);
+    deleteActiveSession(database);
+  });
+}

@@ -1,6 +1,7 @@
 import {
   deleteActiveSession,
   deleteMovementSession,
+  finishActiveSession,
   getActiveSession,
   listMovementSessions,
   saveActiveSession,
@@ -42,12 +43,9 @@ export const useMovementStore = defineStore(
       finishSession(finishedAt = clock.getNow()) {
         const { activeSession } = get();
         if (!activeSession) return;
-        database.runInTransaction(() => {
-          saveMovementSession(database, {
-            id: random.createUuid(),
-            ...toFinishedSession(activeSession, finishedAt),
-          });
-          deleteActiveSession(database);
+        finishActiveSession(database, {
+          id: random.createUuid(),
+          ...toFinishedSession(activeSession, finishedAt),
         });
         set({ activeSession: null, sessions: listMovementSessions(database) });
       },

@@ -1,11 +1,6 @@
 import { useMemo } from 'react';
-import {
-  deletePersonalTask,
-  listPersonalTasks,
-  savePersonalTask,
-  writePersonalTaskStatus,
-} from '../database/personalTaskRepository';
-import { getTaskStatuses, writeTaskStatus } from '../database/taskStateRepository';
+import { deletePersonalTask, listPersonalTasks, savePersonalTask } from '../database/personalTaskRepository';
+import { getTaskStatuses, saveTaskStatuses } from '../database/taskStateRepository';
 import { scheduleMilestones } from '../domain/milestoneSchedule';
 import { createBundledItems, createPersonalItems } from '../domain/planItems';
 import { useToday } from './clockStore';
@@ -24,14 +19,8 @@ export const usePlanStore = defineStore((set, get, { database, services }) => {
 
     reload: () => set(readPlan()),
 
-    /** Stores the `status` of each `{ id, isPersonal, status }`, all or none. */
     saveStatuses(items) {
-      database.runInTransaction(() => {
-        for (const { id, isPersonal, status } of items) {
-          if (isPersonal) writePersonalTaskStatus(database, id, status);
-          else writeTaskStatus(database, id, status, services.clock.getNow());
-        }
-      });
+      saveTaskStatuses(database, items, services.clock.getNow());
       get().reload();
     },
 
