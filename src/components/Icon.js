@@ -1,8 +1,12 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import glyphMap from '../../assets/icons/glyphMap.json';
 import { COLORS, SIZES } from '../constants/theme';
 import { useLocale } from '../i18n/LocaleProvider';
 
-export const ICON_FONT_ASSETS = MaterialCommunityIcons.font;
+/** Only the Material Community Icons in use; the whole family adds 1.5 MB. `npm run icons` rebuilds the subset. */
+const IconGlyph = createIconSet(glyphMap, 'adebar-icons', require('../../assets/icons/icons.ttf'));
+
+export const ICON_FONT_ASSETS = IconGlyph.font;
 
 const DIRECTIONAL_ICONS = ['arrow-left', 'chevron-left', 'chevron-right', 'open-in-new', 'undo'];
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
@@ -11,5 +15,5 @@ const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 export function Icon({ name, size = SIZES.icon, color = COLORS.text }) {
   const { isRightToLeft } = useLocale();
   const style = isRightToLeft && DIRECTIONAL_ICONS.includes(name) ? MIRRORED_STYLE : undefined;
-  return <MaterialCommunityIcons name={name} size={size} color={color} style={style} aria-hidden />;
+  return <IconGlyph name={name} size={size} color={color} style={style} aria-hidden />;
 }

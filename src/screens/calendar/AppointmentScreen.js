@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ContentTitle } from '../../components/content/ContentTitle';
 import { DateTile } from '../../components/DateTile';
-import { IconButton } from '../../components/IconButton';
+import { DeleteButton } from '../../components/DeleteButton';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -69,15 +69,7 @@ export function AppointmentScreen({ navigation, route }) {
   return (
     <Screen
       title={t('calendar.appointment')}
-      headerAction={
-        <IconButton
-          icon="trash-can-outline"
-          variant="round"
-          tone="coral"
-          label={t('common.delete')}
-          onPress={() => setIsDeleteDialogOpen(true)}
-        />
-      }
+      headerAction={<DeleteButton onPress={() => setIsDeleteDialogOpen(true)} />}
       footer={
         <Button
           icon="pencil-outline"

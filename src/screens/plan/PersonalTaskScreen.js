@@ -8,7 +8,7 @@ import { Field } from '../../components/forms/Field';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useForm } from '../../components/forms/useForm';
-import { IconButton } from '../../components/IconButton';
+import { DeleteButton } from '../../components/DeleteButton';
 import { getFormErrors } from '../../domain/formErrors';
 import { personalTaskSchema } from '../../domain/personalTaskSchema';
 import { PLAN_PATHS } from '../../domain/planItems';
@@ -37,17 +37,7 @@ export function PersonalTaskScreen({ route }) {
     <FormScreen
       form={form}
       title={task ? t('plan.personal.caption') : t('plan.personal.add')}
-      headerAction={
-        task && (
-          <IconButton
-            icon="trash-can-outline"
-            variant="round"
-            tone="coral"
-            label={t('common.delete')}
-            onPress={deleteTask}
-          />
-        )
-      }
+      headerAction={task && <DeleteButton onPress={deleteTask} />}
     >
       <Card>
         <TextField label={t('plan.personal.title')} {...form.getFieldProps('title')} />
