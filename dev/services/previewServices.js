@@ -7,6 +7,7 @@ import { browserSpeech } from './browserSpeech';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { createDeviceStorage, toAsyncStorage } from './deviceStorage';
 import { openPreviewDatabase } from './previewDatabase';
+import { createPreviewSyncTransport } from './previewSyncTransport';
 
 const random = {
   createUuid: () => crypto.randomUUID(),
@@ -73,9 +74,12 @@ export function createPreviewServices(options) {
 
   return {
     ...createBrowserAudio(storage, hasFault),
+    // A hidden tab stands for the other phone, so it does not count as the background.
+    appLifecycle: { isInBackground: () => hasFault('appInBackground'), subscribe: () => () => {} },
     appVersion: appConfig.expo.version,
     clock,
     connectivity: createConnectivity(hasFault('offline')),
+    createSyncTransport: () => createPreviewSyncTransport(hasFault),
     getDeviceLanguageTags: () => (language ? [language] : navigator.languages),
     haptics: { confirmTap() {} },
     hideSplashScreen() {},
@@ -91,6 +95,10 @@ export function createPreviewServices(options) {
     secureStorage: toAsyncStorage(storage),
     settingsStorage: toAsyncStorage(storage, { onSet: updateDocumentLanguage }),
     speech: browserSpeech,
+    systemSettings: {
+      openBluetoothSettings: async () => window.alert('A phone would now open its Bluetooth settings.'),
+      openLocationSettings: async () => window.alert('A phone would now open its location settings.'),
+    },
     TimePicker: BrowserTimePicker,
   };
 }

@@ -3,11 +3,10 @@ import { createTransportError, rejectOnTimeout } from '../../src/services/blueto
 const CHANNEL_NAME = 'adebar-sync';
 const ADVERTISING_INTERVAL_MS = 250;
 const CONNECT_TIMEOUT_MS = 3000;
-const BLUETOOTH_FAULTS = ['bluetoothOff', 'bluetoothDenied', 'bluetoothUnsupported'];
 
 /**
  * Returns a SyncTransport that connects two tabs of one browser. `deviceName` appears in the joiner's list.
- * With a `fault` from BLUETOOTH_FAULTS, advertising and scanning fail with that reason.
+ * With a `fault`, a value of SYNC_ERROR, advertising and scanning fail with that reason.
  */
 export function createTabSyncTransport({ deviceName, fault }) {
   let listeners = {};
@@ -33,7 +32,7 @@ export function createTabSyncTransport({ deviceName, fault }) {
   }
 
   function openChannel(fields) {
-    if (BLUETOOTH_FAULTS.includes(fault)) throw createTransportError(fault);
+    if (fault) throw createTransportError(fault);
     tab = { id: Math.random().toString(36).slice(2), channel: new BroadcastChannel(CHANNEL_NAME), ...fields };
     tab.channel.onmessage = (event) => handleMessage(event.data);
   }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
+import { appLifecycle } from './appLifecycle';
 import { createConnectivity } from './connectivity';
 import { openDatabase } from './database';
 import { haptics } from './haptics';
@@ -14,6 +15,7 @@ import { createRecorder } from './recorder';
 import { recordingFiles } from './recordingFiles';
 import { secureStorage } from './secureStorage';
 import { createSpeech } from './speech';
+import { systemSettings } from './systemSettings';
 import { TimePicker } from './TimePicker';
 
 /** Returns everything that only a phone can run. The preview and the tests pass the same shape. */
@@ -21,9 +23,12 @@ export function createNativeServices() {
   SplashScreen.preventAutoHideAsync();
 
   return {
+    appLifecycle,
     appVersion: Constants.expoConfig.version,
     clock: { getNow: () => new Date() },
     connectivity: createConnectivity(),
+    // The Bluetooth modules are loaded on the first Host or Join.
+    createSyncTransport: () => require('./bluetooth/bluetoothTransport').createBluetoothTransport(),
     getDeviceLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     haptics,
     hideSplashScreen: SplashScreen.hide,
@@ -38,6 +43,7 @@ export function createNativeServices() {
     secureStorage,
     settingsStorage: AsyncStorage,
     speech: createSpeech(),
+    systemSettings,
     TimePicker,
   };
 }

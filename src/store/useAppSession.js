@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { initializeDatabase } from '../database/databaseLifecycle';
+import { deleteOrphanedPairingKey } from '../sync/pairingStore';
 import { loadPreferences } from './preferencesStore';
 import { createStoreRegistry } from './storeRegistry';
 
@@ -12,6 +13,11 @@ async function tryOpenDatabase(services) {
   } catch {
     return null;
   }
+}
+
+/** Never rejects: an orphaned key is not used, and the next start tries again. */
+function tryDeleteOrphanedPairingKey(database, { secureStorage }) {
+  deleteOrphanedPairingKey({ database, secureStorage }).catch(() => {});
 }
 
 /**
@@ -27,6 +33,7 @@ export function useAppSession(services) {
     Promise.all([loadPreferences(services), tryOpenDatabase(services)]).then(([preferences, database]) => {
       const registry = createStoreRegistry({ services, database, preferences, restartApp });
       setSession({ id: sessionId, registry, hasDatabase: database !== null, restartApp });
+      if (database) tryDeleteOrphanedPairingKey(database, services);
     });
   }, [services, sessionId]);
 

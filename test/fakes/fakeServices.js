@@ -1,6 +1,8 @@
 import { TextInput } from 'react-native';
+import { appLifecycle } from '../../src/services/appLifecycle';
 import { nodeRandom } from '../support/testDatabase';
 import { createFakeAudio } from './fakeAudio';
+import { createMemoryTransportPair } from './memorySyncTransport';
 
 function createMemoryStorage() {
   const items = new Map();
@@ -37,9 +39,11 @@ function FakeTimePicker({ label, value, onChange }) {
 export function createFakeServices({ database, deviceLanguageTag }) {
   return {
     ...createFakeAudio(),
+    appLifecycle,
     appVersion: '1.0.0',
     clock: { getNow: () => new Date() },
     connectivity: createFakeConnectivity(),
+    createSyncTransport: jest.fn(() => createMemoryTransportPair().transports[0]),
     getDeviceLanguageTags: () => [deviceLanguageTag],
     haptics: { confirmTap: jest.fn() },
     hideSplashScreen: jest.fn(),
@@ -55,6 +59,10 @@ export function createFakeServices({ database, deviceLanguageTag }) {
     secureStorage: createMemoryStorage(),
     settingsStorage: createMemoryStorage(),
     speech: { speak: jest.fn(async () => 'done'), stop: jest.fn() },
+    systemSettings: {
+      openBluetoothSettings: jest.fn(async () => {}),
+      openLocationSettings: jest.fn(async () => {}),
+    },
     TimePicker: FakeTimePicker,
   };
 }

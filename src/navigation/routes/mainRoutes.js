@@ -22,6 +22,7 @@ export const MAIN_ROUTES = {
   PregnancyEnded: () => require('../../screens/settings/PregnancyEndedScreen').PregnancyEndedScreen,
   Disclaimer: () => require('../../screens/settings/DisclaimerScreen').DisclaimerScreen,
   Licences: () => require('../../screens/settings/LicencesScreen').LicencesScreen,
+  Sync: () => require('../../screens/sync/SyncScreen').SyncScreen,
   ...LEARN_ROUTES,
   ...ME_ROUTES,
 };

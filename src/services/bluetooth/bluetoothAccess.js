@@ -1,8 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, State } from 'react-native-ble-plx';
+import { ANDROID_12_API_LEVEL } from '../../constants/android';
 import { createTransportError } from './transportError';
-
-const ANDROID_12_API_LEVEL = 31;
 
 const REASON_BY_STATE = {
   [State.PoweredOff]: 'bluetoothOff',

@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Illustration } from '../../components/Illustration';
+import { Screen } from '../../components/Screen';
+import { SPACING } from '../../constants/theme';
+import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
+
+export const SPOT_SIZE = 148;
+
+/**
+ * The layout of every step: the illustration `spot` or another `picture`, the texts, then `children`.
+ * `onCancel` adds a cancel button below `actions`. The other phone can change the step, so its title is announced.
+ */
+export function SyncStep({
+  spot,
+  picture = spot && <Illustration source={SPOT_IMAGES[spot]} size={SPOT_SIZE} />,
+  title,
+  message,
+  actions,
+  onCancel,
+  children,
+}) {
+  const { t } = useTranslation();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  const footer = (actions || onCancel) && (
+    <View style={styles.actions}>
+      {actions}
+      {onCancel && <Button variant="text" label={t('common.cancel')} onPress={onCancel} />}
+    </View>
+  );
+
+  return (
+    <Screen title={t('me.sync.title')} footer={footer}>
+      <View style={styles.content}>
+        <View style={styles.picture}>{picture}</View>
+        <View style={styles.texts}>
+          <AppText variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={1.4} isCentered>
+            {title}
+          </AppText>
+          <AppText color="secondary" isCentered>
+            {message}
+          </AppText>
+        </View>
+        {children}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+  picture: { alignItems: 'center' },
+  texts: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+  actions: { gap: SPACING.sm },
+});
