@@ -14,13 +14,18 @@ export const openSearch = runSteps(openTab('Learn'), (app) =>
   ),
 );
 
-const openArticle = (section, id) =>
-  runSteps(openSection(section), (app) => app.press(app.getRecord('articles', id).title));
+// A virtualized list has not rendered its later rows on a small screen, so articles open from the search.
+const openArticle = (id) => (app) => {
+  const { title } = app.getRecord('articles', id);
+  return runSteps(openSearch, enterQuery(title), () => app.press(`${app.t('learn.types.article')} ${title}`))(
+    app,
+  );
+};
 const openBookmarks = runSteps(openTab('Me'), pressKeys('me.bookmarks.title'));
 const addBookmarks = runSteps(
   openWeek,
   pressKeys('common.addBookmark', 'common.back'),
-  openArticle('care', 'who-does-what'),
+  openArticle('who-does-what'),
   pressKeys('common.addBookmark', 'learn.diagrams.careRoles.duties.prenatalMidwife'),
   pressKeys('common.addBookmark', 'common.close', 'common.back', 'common.back'),
 );
@@ -38,10 +43,10 @@ const TYPICAL_SCREENS = {
   'learn-glossary': openSection('glossary'),
   'learn-glossary-filtered': runSteps(openSection('glossary'), enterQuery('mutter')),
   'learn-resources': openSection('resources'),
-  'learn-article-roles': openArticle('care', 'who-does-what'),
-  'learn-article-timeline': openArticle('care', 'checkup-rhythm'),
-  'learn-article-measurements': openArticle('care', 'ultrasound-measurements'),
-  'learn-article-leave': openArticle('work', 'leave-and-benefits'),
+  'learn-article-roles': openArticle('who-does-what'),
+  'learn-article-timeline': openArticle('checkup-rhythm'),
+  'learn-article-measurements': openArticle('ultrasound-measurements'),
+  'learn-article-leave': openArticle('leave-and-benefits'),
   'learn-search': openSearch,
   'learn-search-results': runSteps(openSearch, enterQuery('Hebamme')),
   'learn-search-no-results': runSteps(openSearch, enterQuery('Xylofon')),

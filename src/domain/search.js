@@ -11,11 +11,11 @@ const MATCH_RULES = [
     isNameMatch: true,
     test: ({ names }, { phrase, unspacedPhrase }) => names.includes(phrase) || names.includes(unspacedPhrase),
   },
+  { isNameMatch: true, test: ({ names }, { phrase }) => names.some((name) => name.startsWith(phrase)) },
   {
     isNameMatch: true,
     test: ({ nameText }, { wordStarts }) => includesAll(nameText, wordStarts.map(endWord)),
   },
-  { isNameMatch: true, test: ({ names }, { phrase }) => names.some((name) => name.startsWith(phrase)) },
   { isNameMatch: true, test: ({ nameText }, { wordStarts }) => includesAll(nameText, wordStarts) },
   { isNameMatch: true, test: ({ keywordText }, { infixes }) => includesAll(keywordText, infixes) },
   { isNameMatch: false, test: ({ fullText }, { wordStarts }) => includesAll(fullText, wordStarts) },

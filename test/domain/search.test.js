@@ -61,6 +61,10 @@ test('two Chinese words without a space are found apart', () => {
   expect(findIds('助产士医保', 'zh-Hans')).toContain('article/who-does-what');
 });
 
+test('a name that starts with the query comes before one that only contains it', () => {
+  expect(findIds('mutter')[0]).toBe('term/mutterpass');
+});
+
 test('a part of a German compound is found', () => {
   expect(findIds('geld')).toEqual(expect.arrayContaining(['term/elterngeld', 'term/kindergeld']));
 });

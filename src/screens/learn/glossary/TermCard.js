@@ -28,8 +28,10 @@ function TermHeader({ term }) {
             {term.translation}
           </AppText>
         </View>
-        <SpeakButton speech={speech} text={term.fullForm ?? headword} />
-        <BookmarkButton targetType="term" targetId={term.id} variant="plain" />
+        <View style={styles.actions}>
+          <SpeakButton speech={speech} text={term.fullForm ?? headword} />
+          <BookmarkButton targetType="term" targetId={term.id} variant="plain" />
+        </View>
       </View>
       <NoVoiceNote speech={speech} />
     </>
@@ -48,6 +50,8 @@ export function TermCard({ term }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, marginBottom: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'flex-start', marginEnd: -SPACING.sm },
-  names: { flex: 1, paddingEnd: SPACING.xs },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.xs },
+  // On a narrow screen the buttons wrap, so that a long German word is not broken.
+  names: { flexGrow: 1, flexBasis: 200 },
+  actions: { flexDirection: 'row', marginEnd: -SPACING.sm },
 });

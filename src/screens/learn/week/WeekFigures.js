@@ -38,10 +38,12 @@ export function WeekFigures({ record }) {
         <Figure caption={record.sizeItem}>
           <Illustration source={SIZE_IMAGES[record.week]} size={SIZE_PICTURE_SIZE} />
         </Figure>
-        <Figure caption={t(`learn.week.lengthTypes.${record.lengthType}`)}>
-          {renderValue(length, record.isLengthUpperBound)}
-        </Figure>
-        <Figure caption={t('learn.week.weight')}>{renderValue(weight, record.isWeightUpperBound)}</Figure>
+        <View style={styles.measurements}>
+          <Figure caption={t(`learn.week.lengthTypes.${record.lengthType}`)}>
+            {renderValue(length, record.isLengthUpperBound)}
+          </Figure>
+          <Figure caption={t('learn.week.weight')}>{renderValue(weight, record.isWeightUpperBound)}</Figure>
+        </View>
       </Card>
       <Footnote>{t('learn.week.estimateNote')}</Footnote>
     </View>
@@ -50,7 +52,14 @@ export function WeekFigures({ record }) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
-  card: { flexDirection: 'row', gap: SPACING.xs, padding: SPACING.sm, paddingBottom: SPACING.md },
-  figure: { flex: 1 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+    padding: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  measurements: { flexGrow: 2, flexBasis: 208, flexDirection: 'row' },
+  figure: { flexGrow: 1, flexBasis: 104 },
   value: { minHeight: SIZE_PICTURE_SIZE, alignItems: 'center', justifyContent: 'center' },
 });
