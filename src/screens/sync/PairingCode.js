@@ -33,6 +33,12 @@ export function PairingCode({ code }) {
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'stretch', alignItems: 'center', marginBottom: SPACING.md, paddingVertical: SPACING.xl },
+  card: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    marginBottom: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.xl,
+  },
   digits: { letterSpacing: 6 },
 });

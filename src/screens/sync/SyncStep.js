@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Illustration } from '../../components/Illustration';
@@ -9,6 +9,14 @@ import { SPACING } from '../../constants/theme';
 import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
 
 export const SPOT_SIZE = 148;
+const COMPACT_SPOT_SIZE = 88;
+const COMPACT_WINDOW_HEIGHT = 640;
+
+/** On a short screen the illustration shrinks, so that the texts stay above the buttons. */
+function SpotIllustration({ spot }) {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  return <Illustration source={SPOT_IMAGES[spot]} size={isCompact ? COMPACT_SPOT_SIZE : SPOT_SIZE} />;
+}
 
 /**
  * The layout of every step: the illustration `spot` or another `picture`, the texts, then `children`.
@@ -16,7 +24,7 @@ export const SPOT_SIZE = 148;
  */
 export function SyncStep({
   spot,
-  picture = spot && <Illustration source={SPOT_IMAGES[spot]} size={SPOT_SIZE} />,
+  picture = <SpotIllustration spot={spot} />,
   title,
   message,
   actions,
