@@ -4,7 +4,7 @@ import { getBlockTexts, removeMarkup } from './contentText';
 const FIELD_SELECTORS = {
   term: (term) => ({
     names: [term.germanTerm, term.translation, term.fullForm, ...(term.synonyms ?? [])],
-    keywords: [term.article],
+    keywords: [term.article, term.keywords],
     texts: [term.explanation],
   }),
   food: (food) => ({

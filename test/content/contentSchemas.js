@@ -155,7 +155,7 @@ export const COLLECTIONS = {
       section: z.enum(['care', 'birth', 'baby', 'work', 'offices', 'mutterpass']),
       articleId: articleId.optional(),
     },
-    { translation: plain, explanation: rich },
+    { translation: plain, explanation: rich, keywords: z.string().optional() },
   ),
   mutterpass: defineCollection(
     8,

@@ -53,6 +53,10 @@ test.each(['こーひー', 'ｺｰﾋｰ'])('"%s" finds what the katakana spelli
   expect(findIds(query, 'ja')).toEqual(expectedIds);
 });
 
+test('a Japanese term is found by its hiragana reading', () => {
+  expect(findIds('じょさんし', 'ja')[0]).toBe('term/hebamme');
+});
+
 test('a part of a Chinese word is found', () => {
   expect(findIds('产士', 'zh-Hans')).toContain('term/hebamme');
 });
