@@ -2,12 +2,16 @@ import { createAudioPlayer } from 'expo-audio';
 import { setAudioMode } from './audioMode';
 import { getRecordingFile } from './recordingFiles';
 
-const UPDATE_INTERVAL_MS = 250;
+/**
+ * Without `keepAudioSessionActive`, iOS deactivates the audio session 100 ms after a pause, even if a recording
+ * has started since.
+ */
+const PLAYER_OPTIONS = { updateInterval: 250, keepAudioSessionActive: true };
 
 /** Returns `{ play, pause, release }`. `onProgress` gets `{ isPlaying, positionSec }`. No callback follows `release`. */
 function loadSound(fileName, { onProgress, onFinish, onError }) {
   const source = { uri: getRecordingFile(fileName).uri };
-  const nativePlayer = createAudioPlayer(source, { updateInterval: UPDATE_INTERVAL_MS });
+  const nativePlayer = createAudioPlayer(source, PLAYER_OPTIONS);
   let isPlayRequested = false;
 
   const subscription = nativePlayer.addListener('playbackStatusUpdate', (status) => {

@@ -118,15 +118,34 @@ describe('player', () => {
     expect(audioSystem.mode).toMatchObject({ allowsRecording: false, playsInSilentMode: true });
   });
 
-  test('the position and the end are reported', async () => {
+  test('the position is reported', async () => {
     const sound = loadSound(await recordFile());
     await sound.play();
 
     audioSystem.player.emitStatus({ currentTime: 0.5 });
-    audioSystem.player.emitStatus({ didJustFinish: true });
 
     expect(sound.onProgress).toHaveBeenLastCalledWith({ isPlaying: true, positionSec: 0.5 });
+  });
+
+  test('the end is reported', async () => {
+    const sound = loadSound(await recordFile());
+    await sound.play();
+
+    audioSystem.player.emitStatus({ didJustFinish: true });
+
     expect(sound.onFinish).toHaveBeenCalledTimes(1);
+  });
+
+  test('a recording that starts right after playback keeps running', async () => {
+    const sound = loadSound(await recordFile());
+    const recorder = createRecorder();
+    await sound.play();
+
+    sound.release();
+    await recorder.start();
+    jest.advanceTimersByTime(1000);
+
+    expect(recorder.getStatus().isRecording).toBe(true);
   });
 
   test('an unreadable file is reported', async () => {

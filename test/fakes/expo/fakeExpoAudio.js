@@ -4,6 +4,7 @@ import { disk, File, Paths } from './fakeExpoFileSystem';
 
 const IS_IOS = Platform.OS === 'ios';
 const BYTES_PER_MS = 8;
+const DEACTIVATION_DELAY_MS = 100;
 
 /** The phone's audio state, and the native objects that were created last. */
 export const audioSystem = {
@@ -105,13 +106,19 @@ class AudioRecorder extends SharedObject {
   }
 }
 
+/** The iOS module checks only for running players. Deactivation ends the input of a running recorder. */
+function deactivateSession() {
+  if (!audioSystem.player.playing) audioSystem.recorder?.pauseBySystem();
+}
+
 class AudioPlayer extends SharedObject {
   eventName = 'playbackStatusUpdate';
   playing = false;
 
-  constructor({ uri }) {
+  constructor({ uri }, { keepAudioSessionActive }) {
     super();
     this.uri = uri;
+    this.keepAudioSessionActive = keepAudioSessionActive;
     audioSystem.player = this;
   }
 
@@ -136,6 +143,7 @@ class AudioPlayer extends SharedObject {
     this.assertNotReleased();
     this.playing = false;
     this.emitStatus();
+    if (IS_IOS && !this.keepAudioSessionActive) setTimeout(deactivateSession, DEACTIVATION_DELAY_MS);
   }
 
   remove() {
@@ -147,7 +155,7 @@ export const AudioModule = { AudioRecorder };
 export const AudioQuality = { HIGH: 0x60 };
 export const IOSOutputFormat = { MPEG4AAC: 'aac ' };
 
-export const createAudioPlayer = (source) => new AudioPlayer(source);
+export const createAudioPlayer = (source, options) => new AudioPlayer(source, options);
 export const requestRecordingPermissionsAsync = async () => ({ granted: audioSystem.isPermitted });
 
 export async function setAudioModeAsync(mode) {
