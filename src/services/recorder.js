@@ -2,7 +2,10 @@ import { AudioModule, AudioQuality, IOSOutputFormat, requestRecordingPermissions
 import { Platform } from 'react-native';
 import { setAudioMode } from './audioMode';
 
-const SILENCE_DB = -50;
+const METER_MINIMUM_DB = -50;
+/** Android reports this when every sample is zero, which the noise of a live microphone prevents. */
+const NO_SIGNAL_DB = -160;
+const NO_SIGNAL_TIMEOUT_MS = 5000;
 
 /**
  * The constructor takes flat options. AAC in ADTS frames is playable up to its last frame; an .m4a file gets its
@@ -21,11 +24,12 @@ const RECORDING_OPTIONS = {
   }),
 };
 
-const toLevel = (meteringDb) => Math.min(1, Math.max(0, 1 - meteringDb / SILENCE_DB));
+const getLevel = (meteringDb) => Math.min(1, Math.max(0, 1 - meteringDb / METER_MINIMUM_DB));
 
 export function createRecorder() {
   let nativeRecorder = null;
   let hasFailed = false;
+  let lastSignalAtMs = 0;
 
   /** Never rejects: whatever was written stays in the file, and the caller checks that. */
   async function stop() {
@@ -39,6 +43,7 @@ export function createRecorder() {
   async function start() {
     await setAudioMode({ allowsRecording: true });
     hasFailed = false;
+    lastSignalAtMs = 0;
     // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a module namespace.
     nativeRecorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
     // After an error Android still reports isRecording.
@@ -55,10 +60,20 @@ export function createRecorder() {
     return nativeRecorder.uri.split('/').at(-1);
   }
 
-  /** Returns `{ isRecording, durationMs, level }`. A call pauses the recorder on iOS without an event. */
+  /**
+   * Returns `{ isRecording, durationMs, level }`. A call causes no event: iOS pauses the recorder, and Android
+   * keeps it running without a signal.
+   */
   function getStatus() {
-    const { isRecording, durationMillis, metering = SILENCE_DB } = nativeRecorder.getStatus();
-    return { isRecording: isRecording && !hasFailed, durationMs: durationMillis, level: toLevel(metering) };
+    const { isRecording, durationMillis, metering = METER_MINIMUM_DB } = nativeRecorder.getStatus();
+    if (metering > NO_SIGNAL_DB) lastSignalAtMs = durationMillis;
+    const isMuted = Platform.OS === 'android' && durationMillis - lastSignalAtMs >= NO_SIGNAL_TIMEOUT_MS;
+
+    return {
+      isRecording: isRecording && !hasFailed && !isMuted,
+      durationMs: durationMillis,
+      level: getLevel(metering),
+    };
   }
 
   return {

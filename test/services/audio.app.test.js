@@ -65,6 +65,28 @@ describe('recorder', () => {
     expect(listRecordings(database)).toMatchObject([{ durationSec: 40 }]);
   });
 
+  test('a call stops the recording within 5 s', async () => {
+    const { outcome } = await startSession(40_000);
+
+    audioSystem.recorder.interruptByCall();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(audioSystem.recorder.state).toBe('stopped');
+    expect(await outcome).toMatchObject({ stopReason: 'interrupted' });
+  });
+
+  test.each([
+    ['a quiet room', -85, 60_000],
+    ['a short loss of the signal', -160, 4000],
+  ])('%s does not stop the recording', async (_, meteringDb, durationMs) => {
+    await startSession(10_000);
+
+    audioSystem.recorder.meteringDb = meteringDb;
+    await jest.advanceTimersByTimeAsync(durationMs);
+
+    expect(audioSystem.recorder.state).toBe('recording');
+  });
+
   test('low disk space stops the recording', async () => {
     const { outcome } = await startSession(2000);
 

@@ -39,7 +39,7 @@ class AudioRecorder extends SharedObject {
   eventName = 'recordingStatusUpdate';
   state = 'idle';
   uri = '';
-  meteringDb = -160;
+  meteringDb = -40;
 
   constructor(options) {
     super();
@@ -93,7 +93,13 @@ class AudioRecorder extends SharedObject {
     this.state = 'stopped';
   }
 
-  /** What the module does on a call or in the background. It emits no event. */
+  /** From Android 10 on, a call takes the microphone and the recorder receives zeros. */
+  interruptByCall() {
+    if (IS_IOS) this.pauseBySystem();
+    else this.meteringDb = -160;
+  }
+
+  /** What the module does in the background. It emits no event. */
   pauseBySystem() {
     Object.assign(this, { pausedDurationMs: this.getDurationMs(), state: 'paused' });
   }
