@@ -36,7 +36,8 @@ export function createRecorder() {
     await nativeRecorder.stop().catch(() => {});
     nativeRecorder.release();
     nativeRecorder = null;
-    await setAudioMode({ allowsRecording: false }).catch(() => {});
+    // On Android every change of the mode turns the speakerphone on, also for a call that ended the recording.
+    if (Platform.OS === 'ios') await setAudioMode({ allowsRecording: false }).catch(() => {});
   }
 
   /** Starts recording and resolves to the file's name. */

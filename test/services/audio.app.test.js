@@ -126,7 +126,16 @@ describe('recorder', () => {
     await expect(createRecorder().start()).rejects.toThrow('Failed to prepare recorder');
 
     expect(audioSystem.recorder.isReleased).toBe(true);
-    expect(audioSystem.mode.allowsRecording).toBe(false);
+  });
+
+  test('stopping does not move a call to the speakerphone', async () => {
+    const recorder = createRecorder();
+    await recorder.start();
+    audioSystem.isSpeakerphoneOn = false;
+
+    await recorder.stop();
+
+    expect(audioSystem.isSpeakerphoneOn).toBe(false);
   });
 });
 

@@ -9,7 +9,14 @@ const DEACTIVATION_DELAY_MS = 100;
 /** The phone's audio state, and the native objects that were created last. */
 export const audioSystem = {
   reset() {
-    Object.assign(audioSystem, { isPermitted: true, isBusy: false, mode: {}, recorder: null, player: null });
+    Object.assign(audioSystem, {
+      isPermitted: true,
+      isBusy: false,
+      isSpeakerphoneOn: false,
+      mode: {},
+      recorder: null,
+      player: null,
+    });
   },
 };
 
@@ -169,4 +176,5 @@ export async function setAudioModeAsync(mode) {
     throw new Error('playsInSilentMode == false and allowsRecording == true cannot be set on iOS');
   }
   audioSystem.mode = mode;
+  if (!IS_IOS) audioSystem.isSpeakerphoneOn = !mode.shouldRouteThroughEarpiece;
 }
