@@ -21,7 +21,12 @@ module.exports = defineConfig({
     actionTimeout: 30_000,
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream', '--disable-quic'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+        '--disable-quic',
+        '--disable-gpu',
+      ],
     },
   },
   webServer: previewUrl ? undefined : { command: 'node e2e/support/serveExport.js 4173', url: EXPORT_URL },

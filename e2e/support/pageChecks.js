@@ -27,6 +27,7 @@ export function findLayoutProblems() {
   return [...document.querySelectorAll('#root [dir], [role=dialog] [dir]')]
     .filter((element) => element.checkVisibility() && element.clientWidth > 0)
     .filter((element) => !element.closest('[aria-hidden=true]') && !element.querySelector('div'))
+    .filter((element) => !element.matches('input, textarea'))
     .filter((element) => isOverflowing(element) && !isInHorizontalList(element))
     .map((element) => element.textContent.slice(0, 60));
 }

@@ -34,6 +34,7 @@ export function ListScreen({
   return (
     <ScreenFrame header={header} footer={footer} overlay={overlay}>
       <FlashList
+        tabIndex={0}
         keyExtractor={getItemId}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

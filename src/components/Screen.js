@@ -22,6 +22,7 @@ export function Screen({
     <ScreenFrame header={header} footer={footer}>
       <ScrollView
         ref={scrollRef}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentPadding]}
       >

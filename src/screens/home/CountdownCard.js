@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Illustration } from '../../components/Illustration';
 import { Touchable } from '../../components/Touchable';
 import { useWeekFigures } from '../../components/useWeekFigures';
-import { SPACING } from '../../constants/theme';
+import { SIZES, SPACING } from '../../constants/theme';
 import { SIZE_IMAGES } from '../../data/illustrations/sizeImages';
 import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
 import { useLocale } from '../../i18n/LocaleProvider';
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
   },
-  countdown: { flexGrow: 1, flexBasis: 104 },
+  countdown: { flexGrow: 1, flexBasis: 104, minHeight: SIZES.touchTarget, justifyContent: 'center' },
   size: { flexGrow: 3, flexBasis: 200, flexDirection: 'row', alignItems: 'center', gap: 10 },
   sizeTexts: { flex: 1 },
 });

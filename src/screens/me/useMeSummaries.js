@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { toDateString } from '../../domain/calendarDate';
-import { useBookmarkStore } from '../../store/bookmarkStore';
 import { useMovementStore } from '../../store/movementStore';
 import { useSyncPeerStore } from '../../store/syncPeerStore';
+import { useBookmarkedRecords } from '../../store/useBookmarkedRecords';
 import { useVoiceStore } from '../../store/voiceStore';
 import { useWeightStore } from '../../store/weightStore';
 import { joinLabels, useLogLabels } from './useLogLabels';
@@ -15,7 +15,7 @@ export function useMeSummaries() {
   const latestSession = useMovementStore((state) => state.sessions[0]);
   const isSessionRunning = useMovementStore((state) => state.activeSession !== null);
   const recordingCount = useVoiceStore((state) => state.recordings.length);
-  const bookmarkCount = useBookmarkStore((state) => state.bookmarks.length);
+  const bookmarkCount = useBookmarkedRecords().length;
   const peer = useSyncPeerStore((state) => state.peer);
 
   function getMovementSummary() {
