@@ -6,21 +6,10 @@ import { usePlanStore } from './planStore';
 import { useProfileStore } from './profileStore';
 import { useSyncPeerStore } from './syncPeerStore';
 import { useSyncSessionStore } from './syncSessionStore';
+import { useKeepAwake } from './useKeepAwake';
 
 const KEEP_AWAKE_TAG = 'sync';
 const INACTIVE_STATUSES = [SYNC_STATUS.idle, SYNC_STATUS.synced, SYNC_STATUS.failed, SYNC_STATUS.stopped];
-
-function useKeepAwake(isActive) {
-  const { keepAwake } = useServices();
-
-  useEffect(() => {
-    if (!isActive) return undefined;
-    keepAwake.activate(KEEP_AWAKE_TAG);
-    return () => {
-      keepAwake.deactivate(KEEP_AWAKE_TAG);
-    };
-  }, [isActive, keepAwake]);
-}
 
 /** Android reports its permission dialog as the background, so the check waits until the session has started. */
 function useStopInBackground(session, isStarting) {
@@ -54,7 +43,7 @@ export function useSyncSession() {
   const reloadPeer = useSyncPeerStore((state) => state.reload);
   const { status } = sessionState;
 
-  useKeepAwake(!INACTIVE_STATUSES.includes(status));
+  useKeepAwake(KEEP_AWAKE_TAG, !INACTIVE_STATUSES.includes(status));
   useStopInBackground(session, status === SYNC_STATUS.starting);
   useLocalChangeNotification(session);
   useEffect(() => reloadPeer(), [reloadPeer, sessionState]);

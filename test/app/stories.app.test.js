@@ -66,6 +66,17 @@ test.each(['Back', 'Record myself reading'])('speech stops on "%s"', async (labe
   expect(speech.speak).toHaveBeenCalledTimes(1);
 });
 
+test('the screen stays awake only while the story is read', async () => {
+  const { keepAwake } = (await launchAtStory()).services;
+  await press('Read to me');
+  expect(keepAwake.activate.mock.calls).toEqual([['narration']]);
+  expect(keepAwake.deactivate).not.toHaveBeenCalled();
+
+  await press('Pause reading');
+
+  expect(keepAwake.deactivate.mock.calls).toEqual([['narration']]);
+});
+
 test('a missing voice is explained', async () => {
   const { speech } = (await launchAtStory()).services;
   speech.speak.mockResolvedValue('noVoice');

@@ -1,25 +1,18 @@
-import { useEffect, useState } from 'react';
-import { useServices } from '../../context/ServicesContext';
+import { useState } from 'react';
 import { useLocale } from '../../i18n/LocaleProvider';
+import { useKeepAwake } from '../../store/useKeepAwake';
 import { useSpeech } from '../../store/useSpeech';
 
 const KEEP_AWAKE_TAG = 'narration';
 
 /** Speaks `paragraphs` in order. After `pause`, `play` resumes with the paragraph at `currentIndex`. */
 export function useNarration(paragraphs) {
-  const { keepAwake } = useServices();
   const { status, speak, stop } = useSpeech(useLocale().language);
   const [currentIndex, setCurrentIndex] = useState(null);
   const [isVoiceMissing, setIsVoiceMissing] = useState(false);
   const isSpeaking = status === 'speaking';
 
-  useEffect(() => {
-    if (!isSpeaking) return undefined;
-    keepAwake.activate(KEEP_AWAKE_TAG);
-    return () => {
-      keepAwake.deactivate(KEEP_AWAKE_TAG);
-    };
-  }, [isSpeaking, keepAwake]);
+  useKeepAwake(KEEP_AWAKE_TAG, isSpeaking);
 
   async function play() {
     let outcome = 'done';
