@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Illustration } from '../../components/Illustration';
 import { NIGHT_COLORS, RADII, SPACING, STORY_FONT_SIZES, TONES } from '../../constants/theme';
 import { STORY_COVERS } from '../../data/illustrations/storyImages';
-import { useStoryFontSize } from './TextSizeButtons';
+import { useStoryFontSize } from './useStoryFontSize';
 
 /** The cover, title and paragraphs of `story`. The paragraph at `currentIndex` is highlighted and scrolled to. */
 export function StoryText({ story, currentIndex }) {

@@ -2,12 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { SPACING, STORY_FONT_SIZES } from '../../constants/theme';
-import { usePreference, usePreferencesStore } from '../../store/preferencesStore';
+import { usePreferencesStore } from '../../store/preferencesStore';
 import { useTryWrite } from '../../store/useTryWrite';
-
-export function useStoryFontSize() {
-  return usePreference('storyFontSize') ?? STORY_FONT_SIZES.initial;
-}
+import { useStoryFontSize } from './useStoryFontSize';
 
 export function TextSizeButtons() {
   const { t } = useTranslation();
