@@ -19,10 +19,7 @@ function createStalledSend(transport) {
 
 /** Returns the transport between two tabs, with the sync faults that docs/sync.md lists. */
 export function createPreviewSyncTransport(hasFault) {
-  const transport = createTabSyncTransport({
-    deviceName: null,
-    fault: Object.values(SYNC_ERROR).find(hasFault),
-  });
+  const transport = createTabSyncTransport({ fault: Object.values(SYNC_ERROR).find(hasFault) });
 
   return {
     ...transport,

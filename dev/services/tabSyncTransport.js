@@ -5,10 +5,10 @@ const ADVERTISING_INTERVAL_MS = 250;
 const CONNECT_TIMEOUT_MS = 3000;
 
 /**
- * Returns a SyncTransport that connects two tabs of one browser. `deviceName` appears in the joiner's list.
+ * Returns a SyncTransport that connects two tabs of one browser.
  * With a `fault`, a value of SYNC_ERROR, advertising and scanning fail with that reason.
  */
-export function createTabSyncTransport({ deviceName, fault }) {
+export function createTabSyncTransport({ fault } = {}) {
   let listeners = {};
   let tab = null;
 
@@ -16,8 +16,8 @@ export function createTabSyncTransport({ deviceName, fault }) {
     tab.channel.postMessage({ type, senderId: tab.id, recipientId, ...fields });
   }
 
-  function handleMessage({ type, senderId, recipientId, name, frame }) {
-    if (type === 'advertisement') tab.onPeerFound?.({ id: senderId, name, rssi: null });
+  function handleMessage({ type, senderId, recipientId, frame }) {
+    if (type === 'advertisement') tab.onPeerFound?.({ id: senderId, name: null });
     if (recipientId !== tab.id) return;
 
     if (type === 'connect' && !tab.peerId) {
@@ -40,10 +40,7 @@ export function createTabSyncTransport({ deviceName, fault }) {
   return {
     async advertise() {
       openChannel();
-      tab.timer = setInterval(
-        () => postMessage('advertisement', null, { name: deviceName }),
-        ADVERTISING_INTERVAL_MS,
-      );
+      tab.timer = setInterval(() => postMessage('advertisement', null), ADVERTISING_INTERVAL_MS);
     },
 
     async scan(onPeerFound) {

@@ -8,8 +8,8 @@ import { loadPairingKey, savePairing } from './pairingStore';
 import { SYNC_ERROR } from './syncError';
 import { SYNC_STATUS } from './syncStatus';
 
-export const SEARCH_TIMEOUT_MS = 60000;
-export const PAIRING_TIMEOUT_MS = 60000;
+const SEARCH_TIMEOUT_MS = 60000;
+const PAIRING_TIMEOUT_MS = 60000;
 
 async function connectAsHost({ transport, channel, control, random }, storedKey) {
   await transport.advertise();

@@ -1,5 +1,5 @@
 const KEEP_ALIVE_INTERVAL_MS = 4000;
-export const SILENCE_TIMEOUT_MS = 15000;
+const SILENCE_TIMEOUT_MS = 15000;
 
 /**
  * Sends keep-alives and detects a silent peer, from the first `recordActivity` until `stop`.

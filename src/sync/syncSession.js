@@ -23,7 +23,7 @@ const DISCONNECT_REASONS = [
  * State (immutable; starts as INITIAL_SYNC_STATE of sessionControl.js):
  * - `status`: a SYNC_STATUS. `errorReason`: a SYNC_ERROR if the status is `failed`.
  * - `isConnected`: false in status `synced` once the other phone has left.
- * - `peers`: the joiner's found phones, `{ id, name, rssi }`. `name` is usually null on a real phone.
+ * - `peers`: the joiner's found phones, `{ id, name }`. `name` is usually null on a real phone.
  * - `code`: six digits, while the users compare them.
  * - `progress`: `{ completedCount, totalCount }` records in both directions. The total can grow.
  * - `changes`: `{ kind, id, oldRecord, newRecord }` for what this session changed on this phone, the due date

@@ -6,7 +6,7 @@ function createTransport(index, link) {
 
   function announceHost() {
     link.endpoints.forEach((host, hostIndex) => {
-      const peer = { id: `phone-${hostIndex}`, name: null, rssi: -50 };
+      const peer = { id: `phone-${hostIndex}`, name: null };
       if (host.isAdvertising) link.endpoints[1 - hostIndex].onPeerFound?.(peer);
     });
   }

@@ -31,7 +31,7 @@ export async function scanForHosts({ scope, onPeerFound, onError }) {
   await manager
     .startDeviceScan([SERVICE_UUID], { scanMode: ScanMode.LowLatency }, (error, device) => {
       if (error) onError(convertBleError(error));
-      else onPeerFound({ id: device.id, name: device.name || null, rssi: device.rssi });
+      else onPeerFound({ id: device.id, name: device.name || null });
     })
     .catch(throwTransportError);
 }

@@ -53,7 +53,7 @@ export function createFakeCentralModule({ radio, os, emitEvent, getAdapterState,
         if (!isLocationEnabled)
           emitEvent('ScanEvent', [createNativeError(ERROR_CODE.locationOff).message, null]);
         else if (radio.peripheral?.advertisedUuids.includes(serviceUuid)) {
-          emitEvent('ScanEvent', [null, { id: HOST_ADDRESS, name: null, rssi: -48 }]);
+          emitEvent('ScanEvent', [null, { id: HOST_ADDRESS, name: null }]);
         }
       }, SCAN_INTERVAL_MS);
     },
