@@ -2,17 +2,8 @@ import { TextInput } from 'react-native';
 import { appLifecycle } from '../../src/services/appLifecycle';
 import { nodeRandom } from '../support/testDatabase';
 import { createFakeAudio } from './fakeAudio';
+import { createMemoryStorage } from './memoryStorage';
 import { createMemoryTransportPair } from './memorySyncTransport';
-
-function createMemoryStorage() {
-  const items = new Map();
-  return {
-    items,
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => items.set(key, value),
-    removeItem: async (key) => items.delete(key),
-  };
-}
 
 function createFakeConnectivity() {
   const listeners = new Set();

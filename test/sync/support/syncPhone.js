@@ -2,6 +2,7 @@ import { insertAppointments, listAppointments } from '../../../src/database/appo
 import { updateProfile } from '../../../src/database/profileRepository';
 import { writeTaskStatus } from '../../../src/database/taskStateRepository';
 import { createSyncSession } from '../../../src/sync/syncSession';
+import { createMemoryStorage } from '../../fakes/memoryStorage';
 import { createTestDatabase, nodeRandom } from '../../support/testDatabase';
 
 export const APPOINTMENT = {
@@ -13,23 +14,13 @@ export const APPOINTMENT = {
   seriesId: null,
 };
 
-function createSecureStorage() {
-  const items = new Map();
-  return {
-    items,
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => items.set(key, value),
-    removeItem: async (key) => items.delete(key),
-  };
-}
-
 /** Returns a phone's sync services and shortcuts for its user's actions. `clockErrorMs` can be set. */
 export async function createSyncPhone(transport) {
   const database = await createTestDatabase();
   const phone = {
     database,
     transport,
-    secureStorage: createSecureStorage(),
+    secureStorage: createMemoryStorage(),
     random: nodeRandom,
     clockErrorMs: 0,
   };
