@@ -63,10 +63,10 @@ function createFontNotices() {
 /** Returns `{ fonts, libraries, texts }`. A notice's `textIndex` points into `texts`, which has no duplicates. */
 module.exports = function buildLicences() {
   const texts = [];
-  const getWords = (text) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
+  const normalizeText = (text) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
 
   function replaceTextWithIndex({ text, ...notice }) {
-    const existingIndex = texts.findIndex((candidate) => getWords(candidate) === getWords(text));
+    const existingIndex = texts.findIndex((candidate) => normalizeText(candidate) === normalizeText(text));
     return { ...notice, textIndex: existingIndex >= 0 ? existingIndex : texts.push(text) - 1 };
   }
 

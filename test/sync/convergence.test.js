@@ -32,12 +32,12 @@ function runEdit({ phones, models }, { name, phoneIndex, value }) {
   models[phoneIndex].runEdit(() => EDITS[name](phones[phoneIndex], value));
 }
 
-async function runSync(world, { hostIndex, dropAfterFrameCount, concurrentEdits }) {
-  const { phones, models, link } = world;
+async function runSync(fixture, { hostIndex, dropAfterFrameCount, concurrentEdits }) {
+  const { phones, models, link } = fixture;
   const roles = { host: phones[hostIndex], joiner: phones[1 - hostIndex] };
   const interceptFrame = ({ frameIndex }) => {
     for (const edit of concurrentEdits.filter((candidate) => candidate.frameIndex === frameIndex)) {
-      runEdit(world, edit);
+      runEdit(fixture, edit);
       if (edit.isNotified) phones[edit.phoneIndex].session.notifyLocalChange();
     }
   };
@@ -66,15 +66,15 @@ const STEP_RUNNERS = {
 };
 
 /** Makes ids and clocks repeat with each schedule, so that a counterexample can be replayed. */
-function resetWorld(world) {
+function resetFixture(fixture) {
   jest.setSystemTime(new Date('2027-01-10T09:00:00Z'));
-  world.link.frames.length = 0;
+  fixture.link.frames.length = 0;
   let idCount = 0;
   const createUuid = () => `id-${(++idCount * 7919) % 10007}`;
 
-  world.phones.forEach((phone, phoneIndex) => {
+  fixture.phones.forEach((phone, phoneIndex) => {
     Object.assign(phone, { clockErrorMs: 0, random: { ...phone.random, createUuid } });
-    reinstallApp(world, { phoneIndex });
+    reinstallApp(fixture, { phoneIndex });
   });
 }
 
@@ -83,12 +83,12 @@ test(
   async () => {
     const { host, joiner, link } = await createPhones();
     const phones = [host, joiner];
-    const world = { phones, link, models: phones.map(createPhoneModel) };
+    const fixture = { phones, link, models: phones.map(createPhoneModel) };
 
     const property = fc.asyncProperty(scheduleArbitrary, async (steps) => {
-      resetWorld(world);
-      for (const step of steps) await STEP_RUNNERS[step.type](world, step);
-      await runSync(world, FINAL_SYNC);
+      resetFixture(fixture);
+      for (const step of steps) await STEP_RUNNERS[step.type](fixture, step);
+      await runSync(fixture, FINAL_SYNC);
     });
     await fc.assert(property, { seed: SEED, numRuns: SCHEDULE_COUNT });
   },
