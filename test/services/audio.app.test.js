@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { listRecordings } from '../../src/database/recordingRepository';
 import { player } from '../../src/services/player';
 import { createRecorder } from '../../src/services/recorder';
@@ -126,6 +127,12 @@ describe('recorder', () => {
     await expect(createRecorder().start()).rejects.toThrow('Failed to prepare recorder');
 
     expect(audioSystem.recorder.isReleased).toBe(true);
+  });
+
+  test('stopping resets the audio mode only on iOS', async () => {
+    await recordFile();
+
+    expect(audioSystem.mode.allowsRecording).toBe(Platform.OS !== 'ios');
   });
 
   test('stopping does not move a call to the speakerphone', async () => {
