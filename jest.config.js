@@ -1,4 +1,4 @@
-// Workers inherit this variable. Tests of other time zones start their own process.
+// Workers inherit this variable. The browser tests cover other time zones.
 process.env.TZ = 'Europe/Berlin';
 
 const UNTRANSPILED_PACKAGES = [

@@ -33,13 +33,12 @@ module.exports = async function checkAndroid(projectDirectory) {
     assert.deepEqual(services, []);
   });
 
-  test('Android: the speech engine, the browser and the dialler are visible', () => {
+  test('Android: the speech engine and the browser are visible', () => {
     const queriedIntents = getQueriedIntents(releaseManifests);
     const missingIntents = [
       'android.intent.action.TTS_SERVICE',
       'android.support.customtabs.action.CustomTabsService',
       'android.intent.action.VIEW https',
-      'android.intent.action.VIEW tel',
     ].filter((intent) => !queriedIntents.includes(intent));
     assert.deepEqual(missingIntents, []);
   });

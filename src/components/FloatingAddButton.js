@@ -1,17 +1,29 @@
 import { StyleSheet } from 'react-native';
+import { COLORS, RADII, SHADOWS, SPACING, TONES } from '../constants/theme';
+import { useLinkStore } from '../store/linkStore';
+import { useOverlayStore } from '../store/overlayStore';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { COLORS, RADII, SHADOWS, SPACING, TONES } from '../constants/theme';
 
 const BUTTON_SIZE = 58;
+/** The height of a snackbar with two lines, and a gap. */
+const SNACKBAR_CLEARANCE = 76;
 
 /** The space that a list keeps after its last row, so that the button covers none. */
 export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE - SPACING.sm;
 
-/** The `overlay` of a tab's `ListScreen`. */
+/** The `overlay` of a tab's `ListScreen`. It moves above the snackbars while they are shown. */
 export function FloatingAddButton({ label, onPress }) {
+  const hasToast = useOverlayStore((state) => state.toast !== null);
+  const hasPendingLink = useLinkStore((state) => state.pendingUrl !== null);
+  const snackbarCount = [hasToast, hasPendingLink].filter(Boolean).length;
+
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, { marginBottom: snackbarCount * SNACKBAR_CLEARANCE }]}
+    >
       <Icon name="plus" size={28} color={COLORS.inverseText} />
     </Touchable>
   );

@@ -44,9 +44,14 @@ export function getItemsWithTiming(items, timing) {
   return sortByWindowDate(matchingItems, timing === 'upcoming' ? 'startDate' : 'endDate');
 }
 
-/** Returns the three items due now whose windows end first. */
+/** Returns the three items due now whose windows end first. Those that wait for the birth come last. */
 export function getNextSteps(items) {
-  return getItemsWithTiming(items, 'now').slice(0, NEXT_STEP_COUNT);
+  const dueItems = getItemsWithTiming(items, 'now');
+  const isWaitingForBirth = (item) => Boolean(item.window?.isProvisional);
+  return [
+    ...dueItems.filter((item) => !isWaitingForBirth(item)),
+    ...dueItems.filter(isWaitingForBirth),
+  ].slice(0, NEXT_STEP_COUNT);
 }
 
 /** Returns the non-empty `{ timing, items }` groups in display order. */

@@ -28,8 +28,12 @@ export function isProposedForSkipping(task, answers) {
   );
 }
 
+export function isExpectingTwins(answers) {
+  return answers?.isExpectingTwins === 'yes';
+}
+
 /** Returns the profile changes for `answers`. Before the birth, the twins answer sets the 12-week protection. */
 export function getTailoringChanges(answers, { birthDate }) {
   if (birthDate) return { tailoringAnswers: answers };
-  return { tailoringAnswers: answers, hasExtendedProtection: answers.isExpectingTwins === 'yes' };
+  return { tailoringAnswers: answers, hasExtendedProtection: isExpectingTwins(answers) };
 }

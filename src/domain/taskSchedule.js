@@ -29,6 +29,11 @@ export function getTaskWindow(task, profile, planningDates) {
   return { startDate, endDate, startWeek: getWeek(startDate), endWeek: getWeek(endDate), isProvisional };
 }
 
+/** Returns whether an early birth cut the task's deadline short. It could not be met, so it is never overdue. */
+function isDueAtOnce(task, window, birthDate) {
+  return Boolean(task.deadlineId) && task.windowAnchor === 'dueDate' && window.endDate === birthDate;
+}
+
 /**
  * Returns the timing of an open bundled task: 'unscheduled', 'upcoming', 'now', 'overdue', or 'past' for a
  * task that is over without being owed.
@@ -36,6 +41,7 @@ export function getTaskWindow(task, profile, planningDates) {
 export function getTaskTiming(task, window, { birthDate, today }) {
   if (!window) return 'unscheduled';
   if (birthDate && task.isBeforeBirthOnly) return 'past';
+  if (isDueAtOnce(task, window, birthDate)) return 'now';
   if (today > window.endDate && !window.isProvisional) return task.isOptional ? 'past' : 'overdue';
 
   const isAdvancedByEarlyBirth = Boolean(birthDate) && task.windowAnchor === 'dueDate';

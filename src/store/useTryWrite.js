@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useShowToast } from './overlayStore';
+import { useOverlayStore, useShowToast } from './overlayStore';
 
 /**
  * Returns `tryWrite(write, { message, undo })`. It runs the storage action `write` and resolves to whether
@@ -8,8 +8,10 @@ import { useShowToast } from './overlayStore';
 export function useTryWrite() {
   const { t } = useTranslation();
   const showToast = useShowToast();
+  const claimUndoableWrite = useOverlayStore((state) => state.claimUndoableWrite);
 
   return async function tryWrite(write, { message, undo } = {}) {
+    if (undo && !claimUndoableWrite()) return false;
     try {
       await write();
     } catch {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getTaskStatuses } from '../../src/database/taskStateRepository';
 import { advanceTime, createPhone, launchApp, startApp } from '../support/launchApp';
 import { changeAppState, press } from '../support/userActions';
 
@@ -68,6 +69,17 @@ test('a task completed on Home returns with undo', async () => {
   await press('Undo');
 
   expect(screen.getByText('Have the second ultrasound')).toBeOnTheScreen();
+});
+
+test('a double tap on a checkbox completes one task', async () => {
+  const { database } = await launchApp({ scenario: 'week14' });
+
+  fireEvent.press(screen.getAllByRole('checkbox')[0]);
+  await advanceTime(100);
+  fireEvent.press(screen.getAllByRole('checkbox')[0]);
+  await advanceTime();
+
+  expect(Object.values(getTaskStatuses(database))).toEqual(['done']);
 });
 
 test('Get help calls 112', async () => {

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getRecords } from '../../src/data/content';
+import { getProfile } from '../../src/database/profileRepository';
 import { getTaskStatuses } from '../../src/database/taskStateRepository';
-import { launchApp } from '../support/launchApp';
+import { advanceTime, launchApp } from '../support/launchApp';
 import { changeAppState, openTab, pickDate, press } from '../support/userActions';
 
 async function recordBirth(birthDate) {
@@ -91,6 +92,12 @@ describe('still pregnant at 41+2', () => {
     expect(screen.getByText('Is your baby here?')).toBeOnTheScreen();
   });
 
+  test('the checks after the due date are a next step', async () => {
+    await launchApp({ scenario: 'pastDue' });
+
+    expect(screen.getByText('Book checks after the due date')).toBeOnTheScreen();
+  });
+
   test('the plan opens on the after-birth path with nothing overdue', async () => {
     await launchApp({ scenario: 'pastDue' });
 
@@ -117,6 +124,18 @@ describe('birth at 35+2, due on 2027-02-07', () => {
 
     expect(screen.getByText('5 days old')).toBeOnTheScreen();
     expect(screen.getByText('Register the birth')).toBeOnTheScreen();
+  });
+
+  test('removing the birth date also removes its 12-week protection', async () => {
+    const { database } = await launchApp({ scenario: 'born' });
+    await press('Born on 5 January 2027');
+    await press(/Maternity protection lasts 12 weeks/);
+    await press('Save');
+
+    await press('Born on 5 January 2027');
+    await press('Remove the birth date');
+
+    expect(getProfile(database)).toMatchObject({ birthDate: null, hasExtendedProtection: false });
   });
 
   test('maternity protection gains the 33 days lost before the birth', async () => {
@@ -170,6 +189,20 @@ describe('a loss in week 14', () => {
       expect(bundledTitles.filter((title) => screen.queryByText(title))).toEqual([]);
     },
   );
+
+  test('a double tap does not bring the countdown back', async () => {
+    const { database } = await launchApp({ scenario: 'week14' });
+    await press('Get help');
+    await press('The pregnancy has ended');
+    const button = screen.getByRole('button', { name: 'Hide the countdown and plan' });
+
+    fireEvent.press(button);
+    await advanceTime(20);
+    fireEvent.press(button);
+    await advanceTime();
+
+    expect(getProfile(database).hasPregnancyEnded).toBe(true);
+  });
 
   test('it can be undone', async () => {
     await endPregnancy();

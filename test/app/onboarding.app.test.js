@@ -66,6 +66,16 @@ test('a partner can skip the date and is then asked for it on Home', async () =>
   expect(screen.getByText('Set the due date')).toBeOnTheScreen();
 });
 
+test('a mother who skipped the date returns to the date step', async () => {
+  await launchAtDateStep();
+  await press("I'm the partner, we'll sync the date");
+
+  await press("I'm the mother");
+  await press('Continue');
+
+  expect(screen.getByText('When is the baby due?')).toBeOnTheScreen();
+});
+
 test('going back to the language step keeps the entered date', async () => {
   await launchAtDateStep();
   await pickDate('Due date', '2027-05-30');

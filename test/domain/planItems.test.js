@@ -65,10 +65,10 @@ test('the weeks of a window follow a deadline that an early birth moves', () => 
   expect(item.window).toMatchObject({ endDate: '2027-06-06', endWeek: 45 });
 });
 
-test("a birth before the partner's notice window makes the notice due on the day of birth", () => {
+test("a birth before the partner's notice window makes the notice due at once, not overdue", () => {
   const task = { ...TASK, windowStartWeek: 32, windowEndWeek: 32, deadlineId: 'partnerLeaveNoticeDeadline' };
 
-  expect(createItem(task, '2027-03-20', { birthDate: '2027-03-20' })).toMatchObject({
+  expect(createItem(task, '2027-03-22', { birthDate: '2027-03-20' })).toMatchObject({
     timing: 'now',
     window: { endDate: '2027-03-20' },
   });

@@ -6,6 +6,7 @@ import { resolveDueDateEntry } from '../../domain/dueDateEntry';
 import { getGestationalAgeOnDate } from '../../domain/gestationalAge';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useToday } from '../../store/clockStore';
+import { useProfile } from '../../store/profileStore';
 import { Card } from '../Card';
 import { ChoiceChips } from '../ChoiceChips';
 import { DateField } from '../forms/DateField';
@@ -42,6 +43,7 @@ function WeekPreview({ dueDate }) {
 export function DueDateFields({ entry, errorKey, isSubmitted, onChange }) {
   const { t } = useTranslation();
   const today = useToday();
+  const { birthDate } = useProfile();
   const { field, initialDayOffset } = METHODS[entry.method];
   const isErrorShown = errorKey && (isSubmitted || entry[field]);
 
@@ -67,7 +69,7 @@ export function DueDateFields({ entry, errorKey, isSubmitted, onChange }) {
           onChange={(date) => onChange({ ...entry, [field]: date })}
         />
       </Card>
-      {!errorKey && <WeekPreview dueDate={resolveDueDateEntry(entry).dueDate} />}
+      {!errorKey && !birthDate && <WeekPreview dueDate={resolveDueDateEntry(entry).dueDate} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DUE_WEEK } from '../../domain/gestationalAge';
 import { useLocale } from '../../i18n/LocaleProvider';
+import { useToday } from '../../store/clockStore';
 
 const TIMING_APPEARANCES = {
   overdue: { tone: 'amber', icon: 'clock-outline' },
@@ -16,6 +17,7 @@ const TIMING_APPEARANCES = {
 export function useTaskLabels() {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
+  const today = useToday();
 
   /** Returns the window in weeks of pregnancy, or in weeks of life (from 1) for a task that counts from birth. */
   function getWeeksLabel({ task, window }) {
@@ -31,6 +33,7 @@ export function useTaskLabels() {
     const isScheduled = timing === 'now' || timing === 'upcoming';
     if (isScheduled && window?.isProvisional) return 'provisional';
     if (timing === 'now' && !window) return 'anyTime';
+    if (timing === 'now' && today > window.endDate) return 'atOnce';
     if (timing === 'now' && task.deadlineId) return 'deadline';
     return timing === 'overdue' && task.deadlineId ? 'missedDeadline' : timing;
   }

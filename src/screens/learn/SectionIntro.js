@@ -4,14 +4,18 @@ import { AppText } from '../../components/AppText';
 import { Illustration } from '../../components/Illustration';
 import { SPACING } from '../../constants/theme';
 import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
+import { useHasPregnancyEnded } from '../../store/profileStore';
 
 /** The spot illustration and the opening sentence of a Learn `section`. */
 export function SectionIntro({ section }) {
   const { t } = useTranslation();
+  const hasPregnancyEnded = useHasPregnancyEnded();
+  // The picture of this section is a cradle.
+  const spot = section === 'birth' && hasPregnancyEnded ? 'care' : section;
 
   return (
     <View style={styles.intro}>
-      <Illustration source={SPOT_IMAGES[section]} size={96} />
+      <Illustration source={SPOT_IMAGES[spot]} size={96} />
       <AppText style={styles.text}>{t(`learn.sections.${section}.intro`)}</AppText>
     </View>
   );

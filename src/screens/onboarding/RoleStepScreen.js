@@ -9,6 +9,13 @@ export function RoleStepScreen({ navigation }) {
   const { t } = useTranslation();
   const role = useOnboardingStore((state) => state.role);
   const updateDraft = useOnboardingStore((state) => state.updateDraft);
+  const isDateSkipped = useOnboardingStore((state) => state.isDateSkipped);
+
+  /** Only a partner may go on without a date. */
+  function submitRole() {
+    if (isDateSkipped && role === 'mother') navigation.goBack();
+    else navigation.navigate('Disclaimer');
+  }
 
   return (
     <OnboardingStep
@@ -16,7 +23,7 @@ export function RoleStepScreen({ navigation }) {
       spot="role"
       title={t('onboarding.role.title')}
       message={t('onboarding.role.message')}
-      footer={<Button label={t('common.continue')} onPress={() => navigation.navigate('Disclaimer')} />}
+      footer={<Button label={t('common.continue')} onPress={submitRole} />}
     >
       <RoleOptions value={role} onChange={(nextRole) => updateDraft({ role: nextRole })} />
       <Footnote>{t('onboarding.role.note')}</Footnote>

@@ -12,6 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { NEWBORN_IMAGE } from '../../data/illustrations/babyImages';
 import { getBirthDateError } from '../../domain/profileDateRules';
+import { isExpectingTwins } from '../../domain/tailoring';
 import { useToday } from '../../store/clockStore';
 import { useProfile, useSaveProfile } from '../../store/profileStore';
 
@@ -19,7 +20,7 @@ import { useProfile, useSaveProfile } from '../../store/profileStore';
 export function BirthScreen() {
   const { t } = useTranslation();
   const today = useToday();
-  const { dueDate, birthDate, hasExtendedProtection } = useProfile();
+  const { dueDate, birthDate, hasExtendedProtection, tailoringAnswers } = useProfile();
   const saveProfile = useSaveProfile();
 
   function validateBirth(values) {
@@ -34,10 +35,13 @@ export function BirthScreen() {
   });
   const protection = form.getFieldProps('hasExtendedProtection');
   const removeBirthDate = () =>
-    form.closeAfterWrite(() => saveProfile({ birthDate: null }), {
-      message: t('settings.birth.removed'),
-      undo: () => saveProfile({ birthDate }),
-    });
+    form.closeAfterWrite(
+      () => saveProfile({ birthDate: null, hasExtendedProtection: isExpectingTwins(tailoringAnswers) }),
+      {
+        message: t('settings.birth.removed'),
+        undo: () => saveProfile({ birthDate, hasExtendedProtection }),
+      },
+    );
 
   return (
     <FormScreen form={form} title={t('settings.birth.title')}>

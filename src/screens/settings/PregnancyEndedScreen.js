@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -15,7 +16,8 @@ export function PregnancyEndedScreen({ navigation }) {
   const { t } = useTranslation();
   const tryWrite = useTryWrite();
   const saveProfile = useSaveProfile();
-  const hasPregnancyEnded = useHasPregnancyEnded();
+  // The state at opening, so that a double tap stores the same value twice instead of undoing it.
+  const [hasPregnancyEnded] = useState(useHasPregnancyEnded());
 
   async function toggleState() {
     const isSaved = await tryWrite(() => saveProfile({ hasPregnancyEnded: !hasPregnancyEnded }));
