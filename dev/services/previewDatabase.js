@@ -3,9 +3,28 @@ import initSqlJs from 'sql.js';
 import { createSqlJsDatabase } from './sqlJsDatabase';
 
 const DATABASE_KEY = 'database';
+const SAVE_DELAY_MS = 2000;
+
+/** Exporting the whole file is work that a phone does not do, so it waits for a pause or for the page to close. */
+function createDelayedSave(saveFile) {
+  let timeoutId = null;
+
+  function savePendingChanges() {
+    if (timeoutId === null) return;
+    clearTimeout(timeoutId);
+    timeoutId = null;
+    saveFile();
+  }
+
+  window.addEventListener('pagehide', savePendingChanges);
+  return function scheduleSave() {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(savePendingChanges, SAVE_DELAY_MS);
+  };
+}
 
 /**
- * Opens a sql.js database that is saved to `storage` after each commit. `seedDatabase(database)` fills a new
+ * Opens a sql.js database that is saved to `storage` after its commits. `seedDatabase(database)` fills a new
  * one. With `isReadOnly`, every later write fails, as on a full disk.
  */
 export async function openPreviewDatabase({ storage, seedDatabase, isReadOnly }) {
@@ -24,5 +43,5 @@ export async function openPreviewDatabase({ storage, seedDatabase, isReadOnly })
     connection.run('PRAGMA query_only = ON');
     return createSqlJsDatabase(connection);
   }
-  return createSqlJsDatabase(connection, { onCommit: saveFile });
+  return createSqlJsDatabase(connection, { onCommit: createDelayedSave(saveFile) });
 }

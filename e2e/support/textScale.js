@@ -19,16 +19,16 @@ export function applyTextScale(textScale) {
   }
 
   function scaleTexts() {
-    for (const element of document.querySelectorAll('div[dir], h1, h2, h3, input, textarea')) {
-      if (scaledElements.has(element) || !element.style.fontSize) continue;
+    const elements = [...document.querySelectorAll('div[dir], h1, h2, h3, input, textarea')].filter(
+      (element) => !scaledElements.has(element) && !element.querySelector('div'),
+    );
+    for (const element of elements) {
       scaledElements.add(element);
       const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } = getTextProps(element);
-      if (!allowFontScaling) continue;
-      const factor = Math.min(textScale, maxFontSizeMultiplier);
-      for (const property of ['fontSize', 'lineHeight']) {
-        if (element.style[property])
-          element.style[property] = `${parseFloat(element.style[property]) * factor}px`;
-      }
+      const factor = allowFontScaling ? Math.min(textScale, maxFontSizeMultiplier) : 1;
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
+      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
     }
   }
 

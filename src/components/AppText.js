@@ -1,37 +1,12 @@
 import { Children, createContext, useContext } from 'react';
-import { Platform, Text } from 'react-native';
-import { SCRIPT_FONTS } from '../constants/fonts';
-import { COLORS, TEXT_VARIANTS, TONES } from '../constants/theme';
+import { Text } from 'react-native';
 import { isolateDigitGroups, isolateLeftToRight, RIGHT_TO_LEFT_PARAGRAPH_START } from '../i18n/bidi';
 import { useLocale } from '../i18n/LocaleProvider';
+import { getTextStyle } from './textStyles';
 
-const TEXT_COLORS = { primary: COLORS.text, secondary: COLORS.secondaryText, inverse: COLORS.inverseText };
 const GERMAN_PROPS = { accessibilityLanguage: 'de', lang: 'de' };
-/** iOS mirrors an explicit 'left' with the layout, but not its default. Android mirrors its default too. */
-const START_ALIGNMENT = Platform.select({ ios: { textAlign: 'left' } });
 
 const IsNestedContext = createContext(false);
-
-function getColor(color) {
-  return TEXT_COLORS[color] ?? TONES[color].color;
-}
-
-function getParagraphStyle({ variant = 'body', weight, color = 'primary' }, { script, direction }) {
-  const { faces, lineHeightFactor } = SCRIPT_FONTS[script];
-  const { fontSize, lineHeight, weight: variantWeight } = TEXT_VARIANTS[variant];
-  return {
-    ...faces[weight ?? variantWeight],
-    fontSize,
-    lineHeight: Math.round(lineHeight * lineHeightFactor),
-    color: getColor(color),
-    writingDirection: direction,
-    ...START_ALIGNMENT,
-  };
-}
-
-function getSpanStyle({ weight, color }, { script }) {
-  return [weight && SCRIPT_FONTS[script].faces[weight], color && { color: getColor(color) }];
-}
 
 function isolateChildren(children, isGerman) {
   const isolateText = isGerman ? isolateLeftToRight : isolateDigitGroups;
@@ -46,18 +21,16 @@ function isolateChildren(children, isGerman) {
 export function AppText({ variant, weight, color, isCentered, isGerman, style, children, ...textProps }) {
   const locale = useLocale();
   const isNested = useContext(IsNestedContext);
-  const getStyle = isNested ? getSpanStyle : getParagraphStyle;
+  const content = locale.isRightToLeft ? isolateChildren(children, isGerman) : children;
 
   return (
     <Text
-      style={[getStyle({ variant, weight, color }, locale), isCentered && { textAlign: 'center' }, style]}
+      style={[getTextStyle({ variant, weight, color, isCentered, isNested }, locale), style]}
       {...(isGerman && GERMAN_PROPS)}
       {...textProps}
     >
-      <IsNestedContext value>
-        {locale.isRightToLeft && !isNested && RIGHT_TO_LEFT_PARAGRAPH_START}
-        {locale.isRightToLeft ? isolateChildren(children, isGerman) : children}
-      </IsNestedContext>
+      {locale.isRightToLeft && !isNested && RIGHT_TO_LEFT_PARAGRAPH_START}
+      {typeof children === 'object' ? <IsNestedContext value>{content}</IsNestedContext> : content}
     </Text>
   );
 }

@@ -7,6 +7,9 @@ import { ScreenHeader } from './ScreenHeader';
 /** Otherwise FlashList keeps the first visible row in position and scrolls a new first row out of view. */
 const FREE_CONTENT_POSITION = { disabled: true };
 
+/** How far beyond the viewport rows are rendered, in points. */
+const DRAW_DISTANCE = 200;
+
 const getItemId = (item) => item.id;
 
 /**
@@ -35,6 +38,7 @@ export function ListScreen({
     <ScreenFrame header={header} footer={footer} overlay={overlay}>
       <FlashList
         tabIndex={0}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={getItemId}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
