@@ -12,6 +12,12 @@ const openSeriesForm = runSteps(openTab('Calendar'), pressKeys('calendar.addSeri
 const openAppointment = (app) => app.press('Praxis am Park');
 const openOverdueList = pressKeys('plan.overdueSummary.subtitle');
 const openPartnerNotice = pressKeys('plan.keyDates.subtitle', 'plan.keyDates.partnerLeaveNotice.title');
+// The button's label also occurs in task titles, which come later in the document.
+const openHelp = (app) =>
+  app.page
+    .getByRole('button', { name: app.t('home.help.button') })
+    .first()
+    .click();
 const enterDueDate = runSteps(pressKeys('common.continue'), (app) =>
   app.pickDate(app.t('onboarding.dueDate.dueDate.label'), '2027-05-30', -2),
 );
@@ -44,7 +50,7 @@ export const CORE_SCREENS = [
   })),
   { name: 'home-notation', options: TYPICAL, open: (app) => app.press('SSW 20+0') },
   { name: 'home-undo', options: TYPICAL, open: (app) => app.page.getByRole('checkbox').first().click() },
-  { name: 'help', options: TYPICAL, open: pressKeys('home.help.button') },
+  { name: 'help', options: TYPICAL, open: openHelp },
   {
     name: 'milestone',
     options: { scenario: 'week34' },
@@ -66,7 +72,9 @@ export const CORE_SCREENS = [
   {
     name: 'task-term',
     options: TYPICAL,
-    open: runSteps(openPartnerNotice, (app) => app.press('Elternzeit', 'link')),
+    open: runSteps(openPartnerNotice, (app) =>
+      app.page.getByRole('link', { name: 'Elternzeit' }).first().click(),
+    ),
   },
   {
     name: 'task-offline',
