@@ -8,6 +8,7 @@ export function readPreviewOptions() {
     now: parameters.get('now'),
     language: parameters.get('language'),
     device: parameters.get('device') ?? 'first',
+    fontScale: Number(parameters.get('fontScale') ?? 1),
     hasFault: (fault) => faults.includes(fault),
   };
 }

@@ -30,7 +30,7 @@ for (const language of languages) {
     test(`${name} ${language}`, async ({ page }) => {
       const basePath = `screenshots/${language}-${viewportName}${scaleSuffix}/${name}`;
       if (textScale !== 1) await page.addInitScript(applyTextScale, textScale);
-      const app = await openApp(page, { ...options, language });
+      const app = await openApp(page, { ...options, language, fontScale: textScale });
       await open?.(app);
       await app.waitUntilSettled();
       await page.screenshot({ path: `${basePath}.png` });

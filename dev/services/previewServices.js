@@ -81,6 +81,7 @@ export function createPreviewServices(options) {
     connectivity: createConnectivity(hasFault('offline')),
     createSyncTransport: () => createPreviewSyncTransport(hasFault),
     getDeviceLanguageTags: () => (language ? [language] : navigator.languages),
+    getFontScale: () => options.fontScale,
     haptics: { confirmTap() {} },
     hideSplashScreen() {},
     keepAwake: { async activate() {}, async deactivate() {} },

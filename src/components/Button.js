@@ -3,6 +3,7 @@ import { COLORS, RADII, SHADOWS, SIZES, SPACING, TONES } from '../constants/them
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './windowLayout';
 
 function getBackgroundColor(variant, tone) {
   if (variant === 'primary') return TONES[tone].color;
@@ -14,6 +15,7 @@ function getBackgroundColor(variant, tone) {
 export function Button({ label, icon, variant = 'primary', tone = 'blue', style, ...touchableProps }) {
   const isPrimary = variant === 'primary';
   const isPill = variant === 'pill';
+  const hasLargeText = useHasLargeText();
 
   return (
     <Touchable
@@ -27,7 +29,7 @@ export function Button({ label, icon, variant = 'primary', tone = 'blue', style,
       ]}
       {...touchableProps}
     >
-      {icon && (
+      {icon && (isPill || !hasLargeText) && (
         <Icon
           name={icon}
           size={isPill ? 18 : 20}

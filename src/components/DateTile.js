@@ -8,10 +8,10 @@ export function DateTile({ date, tone = 'blue' }) {
   const { formatDate } = useLocale();
   return (
     <View style={[styles.tile, { backgroundColor: TONES[tone].tint }]} aria-hidden>
-      <AppText variant="chip" color={tone} style={styles.month}>
+      <AppText variant="chip" color={tone} maxFontSizeMultiplier={1.3} style={styles.month}>
         {formatDate(date, 'shortMonth')}
       </AppText>
-      <AppText variant="heading" color={tone}>
+      <AppText variant="heading" color={tone} maxFontSizeMultiplier={1.3}>
         {Number(date.slice(-2))}
       </AppText>
     </View>

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   },
   content: { gap: SPACING.md, padding: 20 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useIsNarrowWindow } from './windowLayout';
 
 export function BackButton() {
   const { t } = useTranslation();
@@ -33,6 +34,8 @@ export function ScreenHeader({ title, action }) {
 
 /** The large title at the start of a tab's content, with an optional `overline` and `action`. */
 export function TabTitle({ title, overline, action }) {
+  const titleVariant = useIsNarrowWindow() ? 'heading' : 'title';
+
   return (
     <View style={styles.tabTitle}>
       <View style={styles.tabTexts}>
@@ -41,7 +44,7 @@ export function TabTitle({ title, overline, action }) {
             {overline}
           </AppText>
         )}
-        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+        <AppText variant={titleVariant} role="heading" maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
       </View>

@@ -6,8 +6,11 @@ import { SIZES, SPACING } from '../constants/theme';
 import { useLinkStore, usePendingLinkRetry } from '../store/linkStore';
 import { useOverlayStore } from '../store/overlayStore';
 import { Snackbar } from './Snackbar';
+import { useHasLargeText } from './windowLayout';
 
 const TOAST_DURATION_MS = 6000;
+/** The height of a footer button whose label has two lines at 200%. */
+const LARGE_TEXT_FOOTER_HEIGHT = 112;
 
 function Toast({ toast }) {
   const { t } = useTranslation();
@@ -35,11 +38,12 @@ export function SnackbarHost() {
   const toast = useOverlayStore((state) => state.toast);
   const pendingUrl = useLinkStore((state) => state.pendingUrl);
   const cancelPendingLink = useLinkStore((state) => state.cancelPendingLink);
+  const footerHeight = useHasLargeText() ? LARGE_TEXT_FOOTER_HEIGHT : SIZES.tabBar;
   usePendingLinkRetry();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
-      <View style={[styles.stack, { marginBottom: insets.bottom + SIZES.tabBar + SPACING.lg }]}>
+      <View style={[styles.stack, { marginBottom: insets.bottom + footerHeight + SPACING.lg }]}>
         {toast && <Toast toast={toast} />}
         {pendingUrl && (
           <Snackbar

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
+import { PixelRatio } from 'react-native';
 import { appLifecycle } from './appLifecycle';
 import { createConnectivity } from './connectivity';
 import { openDatabase } from './database';
@@ -30,6 +31,7 @@ export function createNativeServices() {
     // The Bluetooth modules are loaded on the first Host or Join.
     createSyncTransport: () => require('./bluetooth/bluetoothTransport').createBluetoothTransport(),
     getDeviceLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    getFontScale: () => PixelRatio.getFontScale(),
     haptics,
     hideSplashScreen: SplashScreen.hide,
     keepAwake,

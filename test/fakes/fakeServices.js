@@ -36,6 +36,7 @@ export function createFakeServices({ database, deviceLanguageTag }) {
     connectivity: createFakeConnectivity(),
     createSyncTransport: jest.fn(() => createMemoryTransportPair().transports[0]),
     getDeviceLanguageTags: () => [deviceLanguageTag],
+    getFontScale: () => 1,
     haptics: { confirmTap: jest.fn() },
     hideSplashScreen: jest.fn(),
     keepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },

@@ -30,5 +30,5 @@ export function Callout({ kind, title, text }) {
 const styles = StyleSheet.create({
   callout: { gap: 6, padding: 14, borderRadius: RADII.control },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

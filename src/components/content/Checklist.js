@@ -30,8 +30,8 @@ export function Checklist({ checklistId }) {
 
   return (
     <View>
-      <View style={styles.row}>
-        <AppText variant="label" role="heading" aria-level={2} style={styles.text}>
+      <View style={[styles.row, styles.header]}>
+        <AppText variant="label" role="heading" aria-level={2} style={styles.title}>
           {title}
         </AppText>
         <Chip
@@ -59,6 +59,8 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     paddingVertical: 6,
   },
-  text: { flex: 1 },
+  header: { flexWrap: 'wrap', rowGap: SPACING.xs },
+  title: { flexGrow: 1, flexBasis: '66%' },
+  text: { flex: 1, minWidth: 0 },
   count: { alignSelf: 'center' },
 });

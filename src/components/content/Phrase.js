@@ -5,6 +5,7 @@ import { SPACING } from '../../constants/theme';
 import { useSpeech } from '../../store/useSpeech';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { useIsSingleColumn } from '../windowLayout';
 import { NoVoiceNote, SpeakButton } from './SpeakButton';
 
 /** A German sentence with its translation, which can be played and shown full screen. Put it in a `Card`. */
@@ -12,10 +13,11 @@ export function Phrase({ german, translation, hasCaption = true }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const speech = useSpeech('de');
+  const isSingleColumn = useIsSingleColumn();
 
   return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
+    <View style={isSingleColumn ? styles.column : styles.row}>
+      <View style={[styles.texts, !isSingleColumn && styles.fill]}>
         {hasCaption && (
           <AppText variant="caption" color="secondary">
             {t('common.phrase.caption')}
@@ -31,7 +33,7 @@ export function Phrase({ german, translation, hasCaption = true }) {
         )}
         <NoVoiceNote speech={speech} />
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isSingleColumn && styles.actionLine]}>
         <SpeakButton speech={speech} text={german} />
         <IconButton
           icon="arrow-expand"
@@ -47,6 +49,9 @@ export function Phrase({ german, translation, hasCaption = true }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1, gap: SPACING.xs },
+  column: { gap: SPACING.sm },
+  fill: { flex: 1 },
+  texts: { gap: SPACING.xs },
   actions: { gap: 6 },
+  actionLine: { flexDirection: 'row' },
 });

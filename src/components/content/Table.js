@@ -1,14 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING, TONES } from '../../constants/theme';
 import { AppText } from '../AppText';
+import { useIsSingleColumn } from '../windowLayout';
 import { RichText } from './RichText';
 
-const getCellStyle = (columnIndex) => (columnIndex === 0 ? styles.firstCell : styles.cell);
-
+/** In a single-column layout the cells of each row stack, in the order of the stacked column headers. */
 export function Table({ columns, rows, tone }) {
+  const isSingleColumn = useIsSingleColumn();
+  const rowStyle = [styles.row, isSingleColumn && styles.stackedRow];
+  const getCellStyle = (columnIndex) =>
+    !isSingleColumn && (columnIndex === 0 ? styles.firstCell : styles.cell);
+
   return (
     <View role="table" style={styles.table}>
-      <View role="row" style={[styles.row, { backgroundColor: TONES[tone].tint }]}>
+      <View role="row" style={[rowStyle, { backgroundColor: TONES[tone].tint }]}>
         {columns.map((column, columnIndex) => (
           <View key={columnIndex} role="columnheader" style={getCellStyle(columnIndex)}>
             <AppText variant="caption" weight="medium" color={tone}>
@@ -18,7 +23,7 @@ export function Table({ columns, rows, tone }) {
         ))}
       </View>
       {rows.map((cells, rowIndex) => (
-        <View key={rowIndex} role="row" style={[styles.row, styles.bodyRow]}>
+        <View key={rowIndex} role="row" style={[rowStyle, styles.bodyRow]}>
           {cells.map((cell, columnIndex) => (
             <View key={columnIndex} role="cell" style={getCellStyle(columnIndex)}>
               <RichText markup={cell} variant="small" weight={columnIndex === 0 ? 'medium' : 'regular'} />
@@ -33,6 +38,7 @@ export function Table({ columns, rows, tone }) {
 const styles = StyleSheet.create({
   table: { borderRadius: RADII.tile, borderWidth: 1, borderColor: COLORS.divider, overflow: 'hidden' },
   row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  stackedRow: { flexDirection: 'column', gap: SPACING.xs },
   bodyRow: { borderTopWidth: 1, borderColor: COLORS.divider },
   firstCell: { flex: 4 },
   cell: { flex: 5 },

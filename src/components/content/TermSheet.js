@@ -9,6 +9,7 @@ import { AppText } from '../AppText';
 import { BookmarkButton } from '../BookmarkButton';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
+import { useLargeTextItemStyle } from '../windowLayout';
 import { RichText } from './RichText';
 import { NoVoiceNote, SpeakButton } from './SpeakButton';
 
@@ -22,6 +23,7 @@ function TermDialog({ termId, onClose }) {
   const navigation = useNavigation();
   const speech = useSpeech('de');
   const term = useRecord('glossary', termId);
+  const largeTextStyle = useLargeTextItemStyle();
 
   function openArticle() {
     onClose();
@@ -31,7 +33,7 @@ function TermDialog({ termId, onClose }) {
   return (
     <Dialog title={getTermHeadword(term)} isTitleGerman onClose={onClose}>
       <View style={styles.row}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, largeTextStyle]}>
           {term.fullForm && (
             <AppText color="secondary" isGerman>
               {term.fullForm}
@@ -66,6 +68,6 @@ export function TermSheet() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  texts: { flex: 1, gap: SPACING.xxs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  texts: { flexGrow: 1, flexBasis: 0, gap: SPACING.xxs },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { RADII, SPACING, TONES } from '../../constants/theme';
+import { RADII, SPACING, TEXT_VARIANTS, TONES } from '../../constants/theme';
 import { AppText } from '../AppText';
+import { useFontScale } from '../windowLayout';
 import { RichText } from './RichText';
 
 function StepNumber({ number, tone }) {
@@ -15,15 +16,19 @@ function StepNumber({ number, tone }) {
 
 /** A list of rich text `items`, with bullets or, if `isNumbered`, step numbers. */
 export function TextList({ items, tone = 'blue', isNumbered = false }) {
+  const firstLineHeight = TEXT_VARIANTS.body.lineHeight * useFontScale();
+
   return (
     <View role="list" style={{ gap: isNumbered ? SPACING.md : SPACING.sm }}>
       {items.map((item, index) => (
         <View key={index} role="listitem" style={styles.item}>
-          {isNumbered ? (
-            <StepNumber number={index + 1} tone={tone} />
-          ) : (
-            <View style={[styles.bullet, { backgroundColor: TONES[tone].color }]} />
-          )}
+          <View style={[styles.marker, { height: firstLineHeight }]}>
+            {isNumbered ? (
+              <StepNumber number={index + 1} tone={tone} />
+            ) : (
+              <View style={[styles.bullet, { backgroundColor: TONES[tone].color }]} />
+            )}
+          </View>
           <RichText markup={item} style={styles.text} />
         </View>
       ))}
@@ -33,6 +38,7 @@ export function TextList({ items, tone = 'blue', isNumbered = false }) {
 
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', gap: 10 },
+  marker: { justifyContent: 'center' },
   number: {
     width: 24,
     height: 24,
@@ -40,6 +46,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  bullet: { width: 6, height: 6, marginTop: 9, marginHorizontal: SPACING.xxs, borderRadius: RADII.round },
-  text: { flex: 1 },
+  bullet: { width: 6, height: 6, marginHorizontal: SPACING.xxs, borderRadius: RADII.round },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -46,7 +46,7 @@ export function useRecordRowProps(type, record) {
       onPress: () => navigate('Phrase', { german: record.german, translation: record.translation }),
     }),
     week: () => ({
-      leading: <Illustration source={SIZE_IMAGES[record.week]} size={SIZES.iconTile} />,
+      picture: <Illustration source={SIZE_IMAGES[record.week]} size={SIZES.iconTile} />,
       title: t('learn.weekTitle', { week: record.week, headline: record.headline }),
       onPress: () => navigate('Week', { week: record.week }),
     }),

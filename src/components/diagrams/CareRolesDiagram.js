@@ -6,6 +6,7 @@ import { AppText } from '../AppText';
 import { TermSpan } from '../content/RichText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+import { useHasLargeText } from '../windowLayout';
 import { DiagramFrame } from './DiagramFrame';
 
 const NODE_SIZE = 36;
@@ -44,18 +45,21 @@ function Duty({ dutyId, termId, icon, tone }) {
 
 export function CareRolesDiagram() {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
 
   return (
     <DiagramFrame diagramId="careRoles">
       <View style={styles.stages}>
         {STAGES.map(({ id, icon, duties }) => (
           <View key={id} style={styles.stage}>
-            <View aria-hidden style={styles.rail}>
-              <View style={styles.node}>
-                <Icon name={icon} size={20} color={COLORS.inverseText} />
+            {!hasLargeText && (
+              <View aria-hidden style={styles.rail}>
+                <View style={styles.node}>
+                  <Icon name={icon} size={20} color={COLORS.inverseText} />
+                </View>
+                <View style={styles.line} />
               </View>
-              <View style={styles.line} />
-            </View>
+            )}
             <View style={styles.duties}>
               <AppText variant="label" style={styles.stageTitle}>
                 {t(`learn.diagrams.careRoles.stages.${id}`)}
@@ -72,7 +76,7 @@ export function CareRolesDiagram() {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   stages: { gap: SPACING.xs },
   stage: { flexDirection: 'row', gap: 10 },
   rail: { alignItems: 'center', gap: SPACING.xs },

@@ -6,6 +6,7 @@ import { useShowTerm } from '../../store/overlayStore';
 import { useHasPregnancyEnded } from '../../store/profileStore';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
+import { useLargeTextItemStyle } from '../windowLayout';
 import { DiagramFrame } from './DiagramFrame';
 import { LineSample, MeasurementDrawing } from './MeasurementDrawing';
 import { MEASUREMENT_VIEWS } from './measurementViews';
@@ -32,6 +33,7 @@ function LegendEntry({ termId, line }) {
 export function UltrasoundMeasurementsDiagram() {
   const { t } = useTranslation();
   const hasPregnancyEnded = useHasPregnancyEnded();
+  const largeTextStyle = useLargeTextItemStyle();
   const views = MEASUREMENT_VIEWS.filter(({ image }) => !(image && hasPregnancyEnded));
 
   return (
@@ -43,7 +45,7 @@ export function UltrasoundMeasurementsDiagram() {
           </AppText>
           <View style={styles.row}>
             <MeasurementDrawing view={view} />
-            <View style={styles.legend}>
+            <View style={[styles.legend, largeTextStyle]}>
               {view.measurements.map(({ termId, line }) => (
                 <LegendEntry key={termId} termId={termId} line={line} />
               ))}

@@ -27,7 +27,7 @@ function WeekPreview({ dueDate }) {
   return (
     <Card tone="coral" hasPadding={false} aria-live="polite">
       <ListRow
-        leading={<Illustration source={BABY_IMAGES[age.week] ?? SPOT_IMAGES.nest} size={64} />}
+        picture={<Illustration source={BABY_IMAGES[age.week] ?? SPOT_IMAGES.nest} size={64} />}
         overline={t('common.today')}
         title={age.week < 0 ? t('home.checkDate.title') : t('common.weekAndDay', age)}
         subtitle={t('onboarding.dueDate.preview', { date: formatDate(dueDate, 'fullDate') })}

@@ -44,7 +44,7 @@ function AppointmentDetails({ appointment: { type, title, startAt, location, pri
         }
       />
       <RowGroup>
-        <ListRow leading={<DateTile date={date} tone={tone} />} title={formatDate(date, 'fullWeekdayDate')}>
+        <ListRow picture={<DateTile date={date} tone={tone} />} title={formatDate(date, 'fullWeekdayDate')}>
           <AppText>{toTimeString(startAt)}</AppText>
         </ListRow>
         {location !== '' && <ListRow icon="map-marker-outline" tone="grey" title={location} />}

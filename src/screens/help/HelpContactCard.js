@@ -7,6 +7,7 @@ import { Phrase } from '../../components/content/Phrase';
 import { TermSpan } from '../../components/content/RichText';
 import { TextList } from '../../components/content/TextList';
 import { IconTile } from '../../components/IconTile';
+import { useLargeTextItemStyle } from '../../components/windowLayout';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useShowToast } from '../../store/overlayStore';
@@ -30,12 +31,13 @@ export function HelpContactCard({ contact }) {
   const isEmergency = contact.id === 'emergency';
   const groupTone = contact.group === 'urgent' ? 'blue' : 'violet';
   const tone = isEmergency ? 'coral' : groupTone;
+  const largeTextStyle = useLargeTextItemStyle();
 
   return (
     <Card>
       <View style={styles.header}>
         <IconTile icon={contact.icon} tone={tone} isSolid={isEmergency} />
-        <View style={styles.titles}>
+        <View style={[styles.titles, largeTextStyle]}>
           <AppText variant="section" role="heading" aria-level={3}>
             {contact.title}
           </AppText>
@@ -65,7 +67,7 @@ export function HelpContactCard({ contact }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  titles: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  titles: { flexGrow: 1, flexBasis: 0 },
   phrase: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: COLORS.divider },
 });

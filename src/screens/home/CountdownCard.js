@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Illustration } from '../../components/Illustration';
 import { Touchable } from '../../components/Touchable';
 import { useWeekFigures } from '../../components/useWeekFigures';
+import { useLargeTextItemStyle } from '../../components/windowLayout';
 import { SIZES, SPACING } from '../../constants/theme';
 import { SIZE_IMAGES } from '../../data/illustrations/sizeImages';
 import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
@@ -42,9 +43,13 @@ function SizeComparison({ week }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { length, weight } = useWeekFigures(week);
+  const largeTextStyle = useLargeTextItemStyle();
 
   return (
-    <Touchable onPress={() => navigation.navigate('Week', { week: week.week })} style={styles.size}>
+    <Touchable
+      onPress={() => navigation.navigate('Week', { week: week.week })}
+      style={[styles.size, largeTextStyle]}
+    >
       <Illustration source={SIZE_IMAGES[week.week]} size={64} />
       <View style={styles.sizeTexts}>
         <AppText variant="label">{week.sizeComparison}</AppText>
@@ -57,7 +62,7 @@ function SizeComparison({ week }) {
   );
 }
 
-/** The days left and, in weeks 4 to 42, the size comparison. They stack on a narrow screen. */
+/** The days left and, in weeks 4 to 42, the size comparison. They stack when both do not fit. */
 export function CountdownCard({ age, dueDate }) {
   const week = useRecord('weeks', String(age.week));
 

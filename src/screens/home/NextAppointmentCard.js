@@ -17,7 +17,7 @@ export function NextAppointmentCard() {
       {appointment ? (
         <AppointmentRow
           appointment={appointment}
-          leading={<DateTile date={toDateString(appointment.startAt)} />}
+          picture={<DateTile date={toDateString(appointment.startAt)} />}
         />
       ) : (
         <ListRow

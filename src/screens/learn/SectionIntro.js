@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Illustration } from '../../components/Illustration';
+import { useHasLargeText, useIsShortWindow } from '../../components/windowLayout';
 import { SPACING } from '../../constants/theme';
 import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
 import { useHasPregnancyEnded } from '../../store/profileStore';
@@ -10,12 +11,14 @@ import { useHasPregnancyEnded } from '../../store/profileStore';
 export function SectionIntro({ section }) {
   const { t } = useTranslation();
   const hasPregnancyEnded = useHasPregnancyEnded();
+  const hasLargeText = useHasLargeText();
+  const isShortWindow = useIsShortWindow();
   // The picture of this section is a cradle.
   const spot = section === 'birth' && hasPregnancyEnded ? 'care' : section;
 
   return (
     <View style={styles.intro}>
-      <Illustration source={SPOT_IMAGES[spot]} size={96} />
+      {!hasLargeText && <Illustration source={SPOT_IMAGES[spot]} size={isShortWindow ? 64 : 96} />}
       <AppText style={styles.text}>{t(`learn.sections.${section}.intro`)}</AppText>
     </View>
   );

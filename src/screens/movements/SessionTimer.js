@@ -33,7 +33,7 @@ export function SessionTimer({ session, onFinishAt }) {
   return (
     <>
       <View>
-        <AppText variant="display" role="timer" isCentered style={styles.time}>
+        <AppText variant="display" role="timer" isCentered maxFontSizeMultiplier={1.4} style={styles.time}>
           {formatTimer(countSecondsBetween(session.startedAt, now))}
         </AppText>
         <AppText variant="caption" color="secondary" isCentered>

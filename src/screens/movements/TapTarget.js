@@ -26,7 +26,7 @@ export function TapTarget({ count, onPress }) {
       <AppText variant="display" color="coral" maxFontSizeMultiplier={1.2} style={styles.count}>
         {count}
       </AppText>
-      <AppText variant="label" isCentered style={{ maxWidth: diameter * 0.66 }}>
+      <AppText variant="label" isCentered maxFontSizeMultiplier={1.3} style={{ maxWidth: diameter * 0.66 }}>
         {t('me.movements.tap')}
       </AppText>
     </Touchable>

@@ -31,7 +31,7 @@ export function KeyDatesScreen({ navigation }) {
     <Screen title={t('plan.keyDates.title')}>
       <Card tone="coral" hasPadding={false}>
         <ListRow
-          leading={<DateTile date={anchorDate} tone="coral" />}
+          picture={<DateTile date={anchorDate} tone="coral" />}
           overline={profile.birthDate ? t('settings.birth.date') : t('settings.dueDate')}
           title={formatDate(anchorDate, 'fullWeekdayDate')}
           subtitle={t('plan.keyDates.introduction')}

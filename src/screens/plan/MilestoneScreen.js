@@ -29,7 +29,7 @@ export function MilestoneScreen({ route }) {
       {schedule && (
         <Card tone={MILESTONE_TONE} hasPadding={false}>
           <ListRow
-            leading={<DateTile date={schedule.date} tone={MILESTONE_TONE} />}
+            picture={<DateTile date={schedule.date} tone={MILESTONE_TONE} />}
             title={formatDate(schedule.date, 'fullWeekdayDate')}
             subtitle={getBasisLabel(milestone.windowAnchor, schedule)}
           />

@@ -35,7 +35,7 @@ export function TaskDateCard({ item, tone }) {
 
   return (
     <Card tone={tone} hasPadding={false}>
-      <ListRow leading={<DateTile date={window.endDate} tone={tone} />} title={getDateRangeLabel(window)}>
+      <ListRow picture={<DateTile date={window.endDate} tone={tone} />} title={getDateRangeLabel(window)}>
         {statusChip}
       </ListRow>
       <View style={styles.notes}>

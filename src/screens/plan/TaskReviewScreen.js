@@ -109,5 +109,5 @@ export function TaskReviewScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   message: { paddingHorizontal: SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1, flexBasis: 150, paddingHorizontal: SPACING.sm },
+  action: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.sm },
 });

@@ -29,7 +29,14 @@ export function StoryText({ story, currentIndex }) {
         contentFit="cover"
         style={styles.cover}
       />
-      <AppText variant="title" color="night" role="heading" isCentered style={styles.title}>
+      <AppText
+        variant="title"
+        color="night"
+        role="heading"
+        isCentered
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
         {story.title}
       </AppText>
       {story.paragraphs.map((paragraph, index) => (

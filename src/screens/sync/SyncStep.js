@@ -1,26 +1,27 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Illustration } from '../../components/Illustration';
 import { Screen } from '../../components/Screen';
+import { useHasLargeText, useIsShortWindow } from '../../components/windowLayout';
 import { SPACING } from '../../constants/theme';
 import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
 
 export const SPOT_SIZE = 148;
 const COMPACT_SPOT_SIZE = 88;
-const COMPACT_WINDOW_HEIGHT = 640;
 
 /** On a short screen the illustration shrinks, so that the texts stay above the buttons. */
 function SpotIllustration({ spot }) {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   return <Illustration source={SPOT_IMAGES[spot]} size={isCompact ? COMPACT_SPOT_SIZE : SPOT_SIZE} />;
 }
 
 /**
  * The layout of every step: the illustration `spot` or another `picture`, the texts, then `children`.
  * `onCancel` adds a cancel button below `actions`. The other phone can change the step, so its title is announced.
+ * With large text the buttons scroll with the content, because they can fill half of the window.
  */
 export function SyncStep({
   spot,
@@ -32,6 +33,7 @@ export function SyncStep({
   children,
 }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -45,7 +47,7 @@ export function SyncStep({
   );
 
   return (
-    <Screen title={t('me.sync.title')} footer={footer}>
+    <Screen title={t('me.sync.title')} footer={!hasLargeText && footer}>
       <View style={styles.content}>
         <View style={styles.picture}>{picture}</View>
         <View style={styles.texts}>
@@ -58,6 +60,7 @@ export function SyncStep({
         </View>
         {children}
       </View>
+      {hasLargeText && footer}
     </Screen>
   );
 }

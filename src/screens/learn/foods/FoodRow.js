@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
+import { useLargeTextItemStyle } from '../../../components/windowLayout';
 import { COLORS, SPACING } from '../../../constants/theme';
 
 const GUIDANCE_APPEARANCES = {
@@ -15,11 +16,12 @@ const GUIDANCE_APPEARANCES = {
 /** A food with its German name, its guidance and the reason. */
 export function FoodRow({ food }) {
   const { t } = useTranslation();
+  const largeTextStyle = useLargeTextItemStyle();
 
   return (
     <View style={styles.row}>
       <View style={styles.header}>
-        <View style={styles.names}>
+        <View style={[styles.names, largeTextStyle]}>
           <AppText variant="label">{food.name}</AppText>
           {food.germanName !== food.name && (
             <AppText variant="small" weight="medium" color="blue" isGerman>

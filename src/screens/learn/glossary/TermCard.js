@@ -5,17 +5,19 @@ import { Card } from '../../../components/Card';
 import { RichText } from '../../../components/content/RichText';
 import { NoVoiceNote, SpeakButton } from '../../../components/content/SpeakButton';
 import { getTermHeadword } from '../../../components/content/TermSheet';
+import { useLargeTextItemStyle } from '../../../components/windowLayout';
 import { SPACING } from '../../../constants/theme';
 import { useSpeech } from '../../../store/useSpeech';
 
 function TermHeader({ term }) {
   const speech = useSpeech('de');
   const headword = getTermHeadword(term);
+  const largeTextStyle = useLargeTextItemStyle();
 
   return (
     <>
       <View style={styles.header}>
-        <View style={styles.names}>
+        <View style={[styles.names, largeTextStyle]}>
           <AppText variant="section" role="heading" aria-level={2} isGerman>
             {headword}
           </AppText>

@@ -20,7 +20,7 @@ export function WeekCard() {
   return (
     <Card tone="coral" hasPadding={false}>
       <ListRow
-        leading={<Illustration source={BABY_IMAGES[week ?? COVER_WEEK]} size={84} />}
+        picture={<Illustration source={BABY_IMAGES[week ?? COVER_WEEK]} size={84} />}
         overline={t('learn.week.title')}
         title={record ? t('learn.weekTitle', { week, headline: record.headline }) : t('learn.week.cardTitle')}
         subtitle={t('learn.week.cardSubtitle', {

@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { Footnote } from '../../../components/Footnote';
 import { Illustration } from '../../../components/Illustration';
 import { useWeekFigures } from '../../../components/useWeekFigures';
+import { useLargeTextItemStyle } from '../../../components/windowLayout';
 import { SPACING } from '../../../constants/theme';
 import { SIZE_IMAGES } from '../../../data/illustrations/sizeImages';
 
@@ -25,6 +26,7 @@ function Figure({ caption, children }) {
 export function WeekFigures({ record }) {
   const { t } = useTranslation();
   const { length, weight } = useWeekFigures(record);
+  const largeTextStyle = useLargeTextItemStyle();
 
   const renderValue = (value, isUpperBound) => (
     <AppText variant={isUpperBound ? 'section' : 'heading'} isCentered maxFontSizeMultiplier={1.4}>
@@ -38,7 +40,7 @@ export function WeekFigures({ record }) {
         <Figure caption={record.sizeItem}>
           <Illustration source={SIZE_IMAGES[record.week]} size={SIZE_PICTURE_SIZE} />
         </Figure>
-        <View style={styles.measurements}>
+        <View style={[styles.measurements, largeTextStyle]}>
           <Figure caption={t(`learn.week.lengthTypes.${record.lengthType}`)}>
             {renderValue(length, record.isLengthUpperBound)}
           </Figure>
