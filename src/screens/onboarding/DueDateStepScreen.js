@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DueDateFields } from '../../components/profile/DueDateFields';
@@ -13,11 +13,16 @@ export function DueDateStepScreen({ navigation }) {
   const entry = useOnboardingStore((state) => state.dueDateEntry);
   const updateDraft = useOnboardingStore((state) => state.updateDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const scrollRef = useRef(null);
   const errorKey = getDueDateEntryError(entry, today);
 
   function submitDate() {
     setIsSubmitted(true);
-    if (errorKey) return;
+    if (errorKey) {
+      // In a short window the field and its error are below the viewport.
+      scrollRef.current.scrollToEnd({ animated: false });
+      return;
+    }
     updateDraft({ isDateSkipped: false });
     navigation.navigate('Role');
   }
@@ -33,6 +38,7 @@ export function DueDateStepScreen({ navigation }) {
       spot="dueDate"
       title={t('onboarding.dueDate.title')}
       message={t('onboarding.dueDate.message')}
+      scrollRef={scrollRef}
       footer={<Button label={t('common.continue')} onPress={submitDate} />}
     >
       <DueDateFields

@@ -4,10 +4,12 @@ import { AppText } from '../../components/AppText';
 import { Illustration } from '../../components/Illustration';
 import { Screen } from '../../components/Screen';
 import { BackButton } from '../../components/ScreenHeader';
+import { useIsShortWindow } from '../../components/windowLayout';
 import { COLORS, RADII, SIZES, SPACING, TONES } from '../../constants/theme';
 import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
 
 const STEP_NUMBERS = [1, 2, 3, 4];
+const COMPACT_SPOT_SIZE = 64;
 
 function StepHeader({ stepNumber }) {
   const { t } = useTranslation();
@@ -33,15 +35,14 @@ function StepHeader({ stepNumber }) {
 }
 
 /** The frame of an onboarding step: progress, illustration, title and message above `children`. */
-export function OnboardingStep({ stepNumber, spot, title, message, footer, children }) {
+export function OnboardingStep({ stepNumber, spot, title, message, footer, scrollRef, children }) {
+  const regularSpotSize = spot === 'logo' ? 112 : 132;
+  const spotSize = useIsShortWindow() ? COMPACT_SPOT_SIZE : regularSpotSize;
+
   return (
-    <Screen header={<StepHeader stepNumber={stepNumber} />} footer={footer}>
+    <Screen header={<StepHeader stepNumber={stepNumber} />} footer={footer} scrollRef={scrollRef}>
       <View style={styles.introduction}>
-        <Illustration
-          source={SPOT_IMAGES[spot]}
-          size={spot === 'logo' ? 112 : 132}
-          style={styles.illustration}
-        />
+        <Illustration source={SPOT_IMAGES[spot]} size={spotSize} style={styles.illustration} />
         <AppText variant="title" role="heading" isCentered maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
