@@ -1,6 +1,11 @@
 import { Children, createContext, useContext } from 'react';
 import { Text } from 'react-native';
-import { isolateDigitGroups, isolateLeftToRight, RIGHT_TO_LEFT_PARAGRAPH_START } from '../i18n/bidi';
+import {
+  isLatinText,
+  isolateDigitGroups,
+  isolateLeftToRight,
+  RIGHT_TO_LEFT_PARAGRAPH_START,
+} from '../i18n/bidi';
 import { useLocale } from '../i18n/LocaleProvider';
 import { getTextStyle } from './textStyles';
 
@@ -9,7 +14,8 @@ const GERMAN_PROPS = { accessibilityLanguage: 'de', lang: 'de' };
 const IsNestedContext = createContext(false);
 
 function isolateChildren(children, isGerman) {
-  const isolateText = isGerman ? isolateLeftToRight : isolateDigitGroups;
+  const isLeftToRight = isGerman || (typeof children === 'string' && isLatinText(children));
+  const isolateText = isLeftToRight ? isolateLeftToRight : isolateDigitGroups;
   return Children.map(children, (child) => (typeof child === 'string' ? isolateText(child) : child));
 }
 

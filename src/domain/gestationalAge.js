@@ -1,6 +1,7 @@
 import { addDaysToDate, countDaysBetween, DAYS_PER_WEEK, toDateString } from './calendarDate';
 
 export const PREGNANCY_DAY_COUNT = 280;
+export const FIRST_TERM_WEEK = 37;
 export const DUE_WEEK = 40;
 export const FIRST_ILLUSTRATED_WEEK = 4;
 export const LAST_ILLUSTRATED_WEEK = 42;

@@ -17,7 +17,7 @@ const KEY_DATE_TASKS = [
 
 /**
  * Returns the timeline as `{ id, item, window }`, by last day. It reads each date from its plan item, so the
- * timeline and the task cannot disagree. Pregnancy checks that a birth made unnecessary are left out.
+ * timeline and the task cannot disagree. After the birth, the pregnancy checks are left out.
  */
 export function getKeyDates(planItems, { birthDate }) {
   return KEY_DATE_TASKS.map((entry) => ({
@@ -25,7 +25,7 @@ export function getKeyDates(planItems, { birthDate }) {
     item: planItems.find((item) => item.id === entry.taskId),
   }))
     .filter(({ item }) => item?.window)
-    .filter(({ item }) => !(birthDate && item.task.isBeforeBirthOnly && item.window.startDate > birthDate))
+    .filter(({ item }) => !(birthDate && item.task.isBeforeBirthOnly && !item.task.deadlineId))
     .map(({ id, item, isSingleDay }) => ({
       id,
       item,

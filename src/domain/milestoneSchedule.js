@@ -25,10 +25,13 @@ export function scheduleMilestones(milestones, profile) {
     .sort((first, second) => first.date.localeCompare(second.date));
 }
 
-/** Returns the milestones of the current week. A provisional one is not current: the baby is not born yet. */
+/**
+ * Returns the milestones of the current week. A provisional one is not current, as the baby is not born yet,
+ * and one that announces the end of a period is over after that day.
+ */
 export function getCurrentMilestones(scheduledMilestones, today) {
-  return scheduledMilestones.filter(
-    ({ weekStartDate, isProvisional }) =>
-      !isProvisional && today >= weekStartDate && today < addDaysToDate(weekStartDate, DAYS_PER_WEEK),
-  );
+  return scheduledMilestones.filter(({ dateId, date, weekStartDate, isProvisional }) => {
+    const lastDate = dateId?.endsWith('EndDate') ? date : addDaysToDate(weekStartDate, DAYS_PER_WEEK - 1);
+    return !isProvisional && today >= weekStartDate && today <= lastDate;
+  });
 }

@@ -1,11 +1,14 @@
 // A plan item is a bundled or personal task with its dates: `{ id, path, status, timing, window, task }`.
 // `timing` equals `status` once the task is done or skipped. `window` is null without a date.
+import { countDaysBetween } from './calendarDate';
 import { getPlanningDates } from './planningDates';
 import { getPersonalTaskTiming, getTaskTiming, getTaskWindow } from './taskSchedule';
 
 export const PLAN_PATHS = ['medical', 'birth', 'work', 'after_birth'];
 const TIMING_ORDER = ['overdue', 'now', 'upcoming', 'unscheduled', 'past', 'done', 'skipped'];
 const NEXT_STEP_COUNT = 3;
+/** Home shows an open deadline from this many days before it until this many days after it. */
+const DEADLINE_NOTICE_DAYS = { before: 30, after: 7 };
 const LAST_DATE = '9999-12-31';
 
 /** Returns the bundled tasks as plan items, or none after the pregnancy has ended. */
@@ -52,6 +55,23 @@ export function getNextSteps(items) {
     ...dueItems.filter((item) => !isWaitingForBirth(item)),
     ...dueItems.filter(isWaitingForBirth),
   ].slice(0, NEXT_STEP_COUNT);
+}
+
+/** Returns the open items with an exact deadline that is near or just missed, apart from the next steps. */
+export function getNearDeadlines(items, today) {
+  const nextSteps = getNextSteps(items);
+  const nearItems = items
+    .filter(
+      ({ task, timing, window }) =>
+        task.deadlineId && ['upcoming', 'now', 'overdue'].includes(timing) && !window.isProvisional,
+    )
+    .filter((item) => {
+      const remainingDayCount = countDaysBetween(today, item.window.endDate);
+      const isNear =
+        remainingDayCount <= DEADLINE_NOTICE_DAYS.before && remainingDayCount >= -DEADLINE_NOTICE_DAYS.after;
+      return isNear && !nextSteps.includes(item);
+    });
+  return sortByWindowDate(nearItems, 'endDate');
 }
 
 /** Returns the non-empty `{ timing, items }` groups in display order. */

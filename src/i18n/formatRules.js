@@ -27,7 +27,10 @@ const YEAR_FIRST_PATTERNS = {
   shortWeekday: 'EEE',
 };
 
-/** Per language: the date-fns locale and patterns, the `Intl` number locale, and how euros are written. */
+/**
+ * Per language: the date-fns locale and patterns, the `Intl` number locale, and how euros are written.
+ * `hasOrdinalFirstDay` writes "1er mai" but "2 mai".
+ */
 export const FORMAT_RULES = {
   en: {
     loadDateLocale: () => require('date-fns/locale/en-US').enUS,
@@ -66,6 +69,7 @@ export const FORMAT_RULES = {
   fr: {
     loadDateLocale: () => require('date-fns/locale/fr').fr,
     patterns: DAY_FIRST_PATTERNS,
+    hasOrdinalFirstDay: true,
     numberLocale: 'fr',
     euroPattern: '#\u00a0€',
   },

@@ -14,12 +14,16 @@ export function formatOrdinalWeek({ week }) {
 
 /** Returns the date and number formatters of `language`. */
 export function createFormats(language) {
-  const { loadDateLocale, patterns, numberLocale, euroPattern } = FORMAT_RULES[language];
+  const { loadDateLocale, patterns, hasOrdinalFirstDay, numberLocale, euroPattern } = FORMAT_RULES[language];
   const locale = loadDateLocale();
 
   /** Formats a date string or an ISO instant with the pattern named `patternName` in formatRules.js. */
   function formatDate(date, patternName) {
-    return format(parseISO(date), patterns[patternName], { locale });
+    const localDate = parseISO(date);
+    const isOrdinal = hasOrdinalFirstDay && localDate.getDate() === 1;
+    return format(localDate, isOrdinal ? patterns[patternName].replace('d', 'do') : patterns[patternName], {
+      locale,
+    });
   }
 
   /** Formats with exactly `fractionDigitCount` decimals, or with as many as `value` has. */

@@ -14,6 +14,10 @@ test.each([
   expect(createFormats(language).formatDate('2027-05-30', 'fullDate')).toBe(expectedText);
 });
 
+test('French writes the first day of a month as an ordinal', () => {
+  expect(createFormats('fr').formatDate('2027-03-01', 'fullDate')).toBe('1er mars 2027');
+});
+
 test.each([
   ['en', '€1,800'],
   ['de', '1.800\u00a0€'],
@@ -25,7 +29,9 @@ test.each([
 test.each(['20+3', 'SSW 20+3', '21. SSW', '116 117', '482 913'])(
   '%s stays left to right in Arabic text',
   (digits) => {
-    expect(isolateDigitGroups(`رقم ${digits} هنا`)).toBe(`رقم \u2066${digits}\u2069 هنا`);
+    expect(isolateDigitGroups(`رقم ${digits} هنا`)).toBe(
+      `رقم \u2066${digits.replace(' ', '\u00a0')}\u2069 هنا`,
+    );
   },
 );
 

@@ -1,5 +1,7 @@
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
-import { usePregnancyStage } from '../../store/profileStore';
+import { TailoringRow } from '../../components/tasks/PlanToolRows';
+import { usePregnancyStage, useProfile } from '../../store/profileStore';
 import { BabyOverview } from './BabyOverview';
 import { HomeShortcuts } from './HomeShortcuts';
 import { MilestoneCards } from './MilestoneCards';
@@ -22,14 +24,21 @@ const STAGE_OVERVIEWS = {
 export function HomeScreen() {
   const stage = usePregnancyStage();
   const Overview = STAGE_OVERVIEWS[stage];
+  const isTailored = useProfile().tailoringAnswers !== null;
   const hasPlan = stage !== 'noDate' && stage !== 'ended';
 
+  // The key scrolls a new stage back to its top.
   return (
-    <Screen isTab>
+    <Screen key={stage} isTab>
       <Overview stage={stage} />
       <NextAppointmentCard />
       {hasPlan && (
         <>
+          {!isTailored && (
+            <RowGroup>
+              <TailoringRow />
+            </RowGroup>
+          )}
           <NextSteps stage={stage} />
           <MilestoneCards />
           <HomeShortcuts stage={stage} />

@@ -9,6 +9,7 @@ import { TaskRow } from '../../components/tasks/TaskRow';
 import { getItemsWithTiming, getNextSteps } from '../../domain/planItems';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { usePlanItems } from '../../store/planStore';
+import { UpcomingDeadlines } from './UpcomingDeadlines';
 
 function NothingDueCard({ items }) {
   const { t } = useTranslation();
@@ -51,6 +52,7 @@ export function NextSteps({ stage }) {
           ))}
         </RowGroup>
       )}
+      <UpcomingDeadlines items={items} />
       <OverdueSummary items={items} />
     </>
   );

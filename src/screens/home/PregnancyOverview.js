@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import {
   FIRST_ILLUSTRATED_WEEK,
+  FIRST_TERM_WEEK,
   getGestationalAgeOnDate,
   LAST_ILLUSTRATED_WEEK,
 } from '../../domain/gestationalAge';
@@ -15,10 +16,15 @@ import { CountdownCard } from './CountdownCard';
 import { HomeTitle } from './HomeTitle';
 import { PregnancyRing } from './PregnancyRing';
 
-function PastDueRows() {
+function PastDueArticleRow() {
+  const { t } = useTranslation();
+  const article = useRecord('articles', 'past-due-date');
+  return <ArticleRow article={article} subtitle={t('home.stillPregnant')} />;
+}
+
+function TermRows({ isDue }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const article = useRecord('articles', 'past-due-date');
 
   return (
     <RowGroup>
@@ -29,7 +35,7 @@ function PastDueRows() {
         subtitle={t('home.birthPrompt.subtitle')}
         onPress={() => navigation.navigate('Birth')}
       />
-      <ArticleRow article={article} subtitle={t('home.stillPregnant')} />
+      {isDue && <PastDueArticleRow />}
     </RowGroup>
   );
 }
@@ -65,7 +71,7 @@ export function PregnancyOverview({ stage }) {
       <CountdownCard age={age} dueDate={dueDate} />
       {stage === 'dateTooFar' && <DateNotice noticeId="checkDate" />}
       {stage === 'pregnant' && age.week < FIRST_ILLUSTRATED_WEEK && <DateNotice noticeId="earlyWeeks" />}
-      {(stage === 'dueToday' || stage === 'pastDue') && <PastDueRows />}
+      {age.week >= FIRST_TERM_WEEK && <TermRows isDue={stage !== 'pregnant'} />}
     </>
   );
 }
