@@ -1,6 +1,11 @@
 import milestones from '../../src/data/milestones/index.json';
 import { getCurrentMilestones, scheduleMilestones } from '../../src/domain/milestoneSchedule';
-import { createBundledItems, getNextSteps, getPlanProgress } from '../../src/domain/planItems';
+import {
+  createBundledItems,
+  getNearDeadlines,
+  getNextSteps,
+  getPlanProgress,
+} from '../../src/domain/planItems';
 
 const DUE_DATE = '2027-05-30';
 const TASK = { id: 'task', windowStartWeek: 12, windowEndWeek: 16, windowAnchor: 'dueDate' };
@@ -80,6 +85,24 @@ test('the next steps are the three tasks whose windows end first', () => {
   const nextSteps = getNextSteps(createItems(tasks, '2027-01-10'));
 
   expect(nextSteps.map((item) => item.id)).toEqual(['until20', 'until21', 'until25']);
+});
+
+test.each([
+  ['2027-03-10', 0],
+  ['2027-03-11', 1],
+  ['2027-04-05', 0],
+  ['2027-04-17', 1],
+  ['2027-04-18', 0],
+])('on %s a deadline of 10 April is listed %i times beside the next steps', (today, expectedCount) => {
+  const task = { ...TASK, windowStartWeek: 32, windowEndWeek: 32, deadlineId: 'partnerLeaveNoticeDeadline' };
+
+  expect(getNearDeadlines(createItems([task], today), today)).toHaveLength(expectedCount);
+});
+
+test('the milestone for the last days of the U2 is over after its last day', () => {
+  const scheduledMilestones = scheduleMilestones(milestones, { dueDate: DUE_DATE, birthDate: DUE_DATE });
+
+  expect(getCurrentMilestones(scheduledMilestones, '2027-06-09')).toEqual([]);
 });
 
 test('a skipped task does not count towards progress', () => {
