@@ -13,6 +13,8 @@ const KEY_DATE_TASKS = [
   { id: 'protectionEnd', taskId: 'end-maternity-protection', isSingleDay: true },
   { id: 'u4', taskId: 'u4-checkup' },
   { id: 'parentalAllowance', taskId: 'apply-elterngeld', isSingleDay: true },
+  { id: 'residencePermit', taskId: 'baby-residence-permit', isSingleDay: true },
+  { id: 'childBenefit', taskId: 'apply-kindergeld', isSingleDay: true },
 ];
 
 /**

@@ -36,8 +36,9 @@ export function createPersonalItems(personalTasks, today) {
   }));
 }
 
+/** On the same day, an exact deadline comes before a suggested window. */
 function sortByWindowDate(items, dateField) {
-  const getSortKey = (item) => item.window?.[dateField] ?? LAST_DATE;
+  const getSortKey = (item) => `${item.window?.[dateField] ?? LAST_DATE} ${item.task.deadlineId ? 0 : 1}`;
   return [...items].sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
 }
 

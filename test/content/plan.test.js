@@ -93,5 +93,7 @@ test('the key dates for a due date of 2027-05-30', () => {
     ['protectionEnd', '2027-07-25', '2027-07-25'],
     ['u4', '2027-07-30', '2027-09-29'],
     ['parentalAllowance', '2027-09-29', '2027-09-29'],
+    ['residencePermit', '2027-11-30', '2027-11-30'],
+    ['childBenefit', '2027-11-30', '2027-11-30'],
   ]);
 });

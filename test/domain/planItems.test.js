@@ -105,6 +105,13 @@ test('the milestone for the last days of the U2 is over after its last day', () 
   expect(getCurrentMilestones(scheduledMilestones, '2027-06-09')).toEqual([]);
 });
 
+test('a deadline comes before a window that ends on the same day', () => {
+  const task = { ...TASK, windowEndWeek: 32 };
+  const tasks = [task, { ...task, id: 'notice', deadlineId: 'partnerLeaveNoticeDeadline' }];
+
+  expect(getNextSteps(createItems(tasks, '2027-04-10')).map(({ id }) => id)).toEqual(['notice', 'task']);
+});
+
 test('a skipped task does not count towards progress', () => {
   const tasks = ['first', 'second', 'third'].map((id) => ({ ...TASK, id }));
 

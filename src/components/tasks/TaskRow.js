@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
+import { useProfileStore } from '../../store/profileStore';
 import { AppText } from '../AppText';
 import { CheckMark } from '../CheckMark';
 import { Chip } from '../Chip';
@@ -35,9 +36,12 @@ export function TaskCaption({ item }) {
 
 /** A plan item that can be completed in place or opened. `isCompact` shows only its title and timing. */
 export function TaskRow({ item, isCompact = false }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const role = useProfileStore((state) => state.profile.role);
   const changeStatus = useChangeTaskStatus();
   const statusChipProps = useTaskLabels().getStatusChipProps(item);
+  const isOtherParentsTask = !item.isPersonal && ![role, 'both'].includes(item.task.parent);
   const isDone = item.status === 'done';
 
   return (
@@ -54,6 +58,7 @@ export function TaskRow({ item, isCompact = false }) {
       <ListRow
         title={item.task.title}
         titleColor={item.status === 'open' ? 'primary' : 'secondary'}
+        overline={isOtherParentsTask && t(`plan.parents.${item.task.parent}`)}
         subtitle={isCompact && statusChipProps.label}
         onPress={() => openPlanItem(navigation, item)}
         style={styles.details}
