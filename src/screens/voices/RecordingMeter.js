@@ -50,6 +50,12 @@ const styles = StyleSheet.create({
   compact: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   chip: { alignSelf: 'center' },
   time: { fontVariant: ['tabular-nums'] },
-  bars: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  bars: {
+    flexGrow: 1,
+    minWidth: 160,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   bar: { width: BAR_WIDTH, borderRadius: RADII.round },
 });

@@ -31,7 +31,9 @@ export function WeightChartCard({ entries }) {
             {caption}
           </AppText>
           <View style={styles.weight}>
-            <AppText variant="display">{formatNumber(point.kg, 1)}</AppText>
+            <AppText variant="display" maxFontSizeMultiplier={1.4}>
+              {formatNumber(point.kg, 1)}
+            </AppText>
             <AppText>{t('me.weight.unit')}</AppText>
           </View>
         </View>

@@ -6,6 +6,7 @@ import { AppTextInput } from '../../../components/forms/AppTextInput';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
+import { useIsSingleColumn } from '../../../components/windowLayout';
 import { COLORS, RADII, SHADOWS, SPACING, TONES } from '../../../constants/theme';
 import { useLocale } from '../../../i18n/LocaleProvider';
 
@@ -21,7 +22,9 @@ function usePlaceholder() {
 
 export function SearchField({ query, onChangeQuery, autoFocus }) {
   const { t } = useTranslation();
-  const placeholder = usePlaceholder();
+  const label = usePlaceholder();
+  // The placeholder of an input cannot wrap.
+  const placeholder = useIsSingleColumn() ? t('learn.search.title') : label;
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -29,7 +32,7 @@ export function SearchField({ query, onChangeQuery, autoFocus }) {
       <Icon name="magnify" color={COLORS.secondaryText} />
       <AppTextInput
         role="searchbox"
-        aria-label={placeholder}
+        aria-label={label}
         placeholder={placeholder}
         value={query}
         onChangeText={onChangeQuery}
