@@ -33,7 +33,7 @@ describe('first launch in week 30', () => {
   test('tailoring skips a proposal only after the user confirms it', async () => {
     const { database } = await launchApp({ scenario: 'week30' });
     await press('Tailor your plan');
-    await press('Mother and father, married');
+    await press('Mother and father, in a civil marriage');
     await press('Show suggestions');
     expect(getTaskStatuses(database)).toEqual({});
 

@@ -10,6 +10,7 @@ import { IconTile } from '../../components/IconTile';
 import { useLargeTextItemStyle } from '../../components/windowLayout';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
+import { useLocale } from '../../i18n/LocaleProvider';
 import { useShowToast } from '../../store/overlayStore';
 
 function CallButton({ phoneNumber, ...buttonProps }) {
@@ -28,6 +29,7 @@ function CallButton({ phoneNumber, ...buttonProps }) {
 
 /** A record of `helpContacts`: the number, when to call it, and the first sentence in German. */
 export function HelpContactCard({ contact }) {
+  const { language } = useLocale();
   const isEmergency = contact.id === 'emergency';
   const groupTone = contact.group === 'urgent' ? 'blue' : 'violet';
   const tone = isEmergency ? 'coral' : groupTone;
@@ -41,7 +43,7 @@ export function HelpContactCard({ contact }) {
           <AppText variant="section" role="heading" aria-level={3}>
             {contact.title}
           </AppText>
-          {contact.termId && (
+          {contact.termId && language !== 'de' && (
             <AppText variant="small">
               <TermSpan termId={contact.termId} />
             </AppText>
