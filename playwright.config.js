@@ -9,6 +9,7 @@ const previewUrl = process.env.PREVIEW_URL;
 module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -1,9 +1,7 @@
 import { registerRootComponent } from 'expo';
-import { enableScreens } from 'react-native-screens';
+import { makeInactiveScreensInert } from './inertScreens';
 import { PhoneFrame, shouldShowPhoneFrame } from './PhoneFrame';
 import { PreviewApp } from './PreviewApp';
 
-// Detaches inactive screens as on a phone, where this is the default.
-enableScreens();
-
+makeInactiveScreensInert();
 registerRootComponent(shouldShowPhoneFrame() ? PhoneFrame : PreviewApp);

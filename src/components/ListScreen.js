@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { ScreenFrame, useContentPadding } from './ScreenFrame';
@@ -8,7 +9,7 @@ import { ScreenHeader } from './ScreenHeader';
 const FREE_CONTENT_POSITION = { disabled: true };
 
 /** How far beyond the viewport rows are rendered, in points. */
-const DRAW_DISTANCE = 200;
+const DRAW_DISTANCE = 150;
 
 const getItemId = (item) => item.id;
 
@@ -34,19 +35,24 @@ export function ListScreen({
     </>
   );
 
+  // The list updates after the urgent part of a change: a keystroke, or the closing of a form above it.
+  const list = useDeferredValue(
+    <FlashList
+      tabIndex={0}
+      drawDistance={DRAW_DISTANCE}
+      keyExtractor={getItemId}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={FREE_CONTENT_POSITION}
+      contentContainerStyle={contentPadding}
+      ListHeaderComponent={children ? <View style={styles.listHeader}>{children}</View> : null}
+      {...listProps}
+    />,
+  );
+
   return (
     <ScreenFrame header={header} footer={footer} overlay={overlay}>
-      <FlashList
-        tabIndex={0}
-        drawDistance={DRAW_DISTANCE}
-        keyExtractor={getItemId}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={FREE_CONTENT_POSITION}
-        contentContainerStyle={contentPadding}
-        ListHeaderComponent={children ? <View style={styles.listHeader}>{children}</View> : null}
-        {...listProps}
-      />
+      {list}
     </ScreenFrame>
   );
 }

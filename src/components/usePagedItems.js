@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 40;
 
 /** Returns the start of `items` and `showNextPage` for `onEndReached`, so that opening a long list costs one page. */
 export function usePagedItems(items) {

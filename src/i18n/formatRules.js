@@ -1,5 +1,7 @@
 // Dates are Gregorian, times have 24 hours and digits are Latin in every language, as on German paperwork.
 
+const POINT_SEPARATORS = { decimal: '.', group: ',' };
+
 const DAY_FIRST_PATTERNS = {
   shortDate: 'd MMM',
   dayAndMonth: 'd MMMM',
@@ -28,14 +30,14 @@ const YEAR_FIRST_PATTERNS = {
 };
 
 /**
- * Per language: the date-fns locale and patterns, the `Intl` number locale, and how euros are written.
+ * Per language: the date-fns locale and patterns, the number separators, and how euros are written.
  * `hasOrdinalFirstDay` writes "1er mai" but "2 mai".
  */
 export const FORMAT_RULES = {
   en: {
     loadDateLocale: () => require('date-fns/locale/en-US').enUS,
     patterns: { ...DAY_FIRST_PATTERNS, weekdayDate: 'EEEE, d MMMM', fullWeekdayDate: 'EEEE, d MMMM yyyy' },
-    numberLocale: 'en',
+    separators: POINT_SEPARATORS,
     euroPattern: '€#',
   },
   de: {
@@ -52,7 +54,7 @@ export const FORMAT_RULES = {
       fullWeekdayDate: 'EEEE, d. MMMM yyyy',
       shortWeekday: 'EEEEEE',
     },
-    numberLocale: 'de',
+    separators: { decimal: ',', group: '.' },
     euroPattern: '#\u00a0€',
   },
   'zh-Hans': {
@@ -63,14 +65,14 @@ export const FORMAT_RULES = {
       weekdayDate: 'M月d日 EEEE',
       fullWeekdayDate: 'yyyy年M月d日 EEEE',
     },
-    numberLocale: 'en',
+    separators: POINT_SEPARATORS,
     euroPattern: '#欧元',
   },
   fr: {
     loadDateLocale: () => require('date-fns/locale/fr').fr,
     patterns: DAY_FIRST_PATTERNS,
     hasOrdinalFirstDay: true,
-    numberLocale: 'fr',
+    separators: { decimal: ',', group: '\u00a0' },
     euroPattern: '#\u00a0€',
   },
   ja: {
@@ -81,7 +83,7 @@ export const FORMAT_RULES = {
       weekdayDate: 'M月d日（EEE）',
       fullWeekdayDate: 'yyyy年M月d日（EEE）',
     },
-    numberLocale: 'en',
+    separators: POINT_SEPARATORS,
     euroPattern: '#ユーロ',
   },
   ar: {
@@ -92,7 +94,7 @@ export const FORMAT_RULES = {
       weekdayDate: 'EEEE، d MMMM',
       fullWeekdayDate: 'EEEE، d MMMM yyyy',
     },
-    numberLocale: 'en',
+    separators: POINT_SEPARATORS,
     euroPattern: '#\u00a0يورو',
   },
 };

@@ -2,6 +2,8 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { FORMAT_RULES } from './formatRules';
 
+const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
+
 /** Returns "SSW 20+3", the notation of German medical records, which is the same in every language. */
 export function formatGestationalAge({ week, day }) {
   return `SSW ${week}+${day}`;
@@ -14,7 +16,7 @@ export function formatOrdinalWeek({ week }) {
 
 /** Returns the date and number formatters of `language`. */
 export function createFormats(language) {
-  const { loadDateLocale, patterns, hasOrdinalFirstDay, numberLocale, euroPattern } = FORMAT_RULES[language];
+  const { loadDateLocale, patterns, hasOrdinalFirstDay, separators, euroPattern } = FORMAT_RULES[language];
   const locale = loadDateLocale();
 
   /** Formats a date string or an ISO instant with the pattern named `patternName` in formatRules.js. */
@@ -26,12 +28,13 @@ export function createFormats(language) {
     });
   }
 
-  /** Formats with exactly `fractionDigitCount` decimals, or with as many as `value` has. */
+  /** Formats with exactly `fractionDigitCount` decimals, or with as many as `value` has. `Intl` would slow the start. */
   function formatNumber(value, fractionDigitCount) {
-    return value.toLocaleString(numberLocale, {
-      minimumFractionDigits: fractionDigitCount,
-      maximumFractionDigits: fractionDigitCount,
-    });
+    const digits = fractionDigitCount === undefined ? String(value) : value.toFixed(fractionDigitCount);
+    const [integerDigits, ...fractionDigits] = digits.split('.');
+    return [integerDigits.replace(THOUSANDS_BOUNDARY, separators.group), ...fractionDigits].join(
+      separators.decimal,
+    );
   }
 
   function formatEuros(value) {

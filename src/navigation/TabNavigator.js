@@ -1,5 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo, useDeferredValue } from 'react';
+import { LocaleProvider, useLocale } from '../i18n/LocaleProvider';
 import { TabBar } from './TabBar';
+import { useModulePreload } from './useModulePreload';
 
 const Tab = createBottomTabNavigator();
 
@@ -11,12 +14,24 @@ const TAB_ROUTES = {
   Me: () => require('../screens/me/MeScreen').MeScreen,
 };
 
-export function TabNavigator() {
+const Tabs = memo(function Tabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {Object.entries(TAB_ROUTES).map(([name, loadScreen]) => (
         <Tab.Screen key={name} name={name} getComponent={loadScreen} />
       ))}
     </Tab.Navigator>
+  );
+});
+
+export function TabNavigator() {
+  // The language changes in Settings, above the tabs, so the tabs follow after that screen has updated.
+  const language = useDeferredValue(useLocale().language);
+  useModulePreload();
+
+  return (
+    <LocaleProvider language={language}>
+      <Tabs />
+    </LocaleProvider>
   );
 }

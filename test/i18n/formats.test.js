@@ -14,6 +14,15 @@ test.each([
   expect(createFormats(language).formatDate('2027-05-30', 'fullDate')).toBe(expectedText);
 });
 
+test.each([
+  ['en', 175000, undefined, '175,000'],
+  ['de', 68.4, 1, '68,4'],
+  ['fr', 68, 1, '68,0'],
+  ['ar', 0.2, undefined, '0.2'],
+])('in %s, %d with %s decimals reads %s', (language, value, fractionDigitCount, expectedText) => {
+  expect(createFormats(language).formatNumber(value, fractionDigitCount)).toBe(expectedText);
+});
+
 test('French writes the first day of a month as an ordinal', () => {
   expect(createFormats('fr').formatDate('2027-03-01', 'fullDate')).toBe('1er mars 2027');
 });

@@ -36,11 +36,13 @@ export function CalendarDay({ date, marking, onPress }) {
           {date.day}
         </AppText>
       </View>
-      <View style={styles.dots}>
-        {dotTones.slice(0, MAX_DOT_COUNT).map((tone, index) => (
-          <View key={index} style={[styles.dot, { backgroundColor: TONES[tone].color }]} />
-        ))}
-      </View>
+      {dotTones.length > 0 && (
+        <View style={styles.dots}>
+          {dotTones.slice(0, MAX_DOT_COUNT).map((tone, index) => (
+            <View key={index} style={[styles.dot, { backgroundColor: TONES[tone].color }]} />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 }

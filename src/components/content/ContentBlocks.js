@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { AppText } from '../AppText';
+import { BelowTheFold } from '../BelowTheFold';
 import { Card } from '../Card';
 import { Diagram } from '../diagrams/Diagram';
 import { Callout } from './Callout';
@@ -47,13 +48,20 @@ export function ContentBlock({ block, tone }) {
 
 /** Content `blocks` (docs/content.md) as one card per heading. */
 export function ContentBlocks({ blocks, tone = 'blue' }) {
-  return splitIntoSections(blocks).map((section, sectionIndex) => (
+  const [firstCard, ...otherCards] = splitIntoSections(blocks).map((section, sectionIndex) => (
     <Card key={sectionIndex}>
       {section.map((block, index) => (
         <ContentBlock key={index} block={block} tone={tone} />
       ))}
     </Card>
   ));
+
+  return (
+    <>
+      {firstCard}
+      <BelowTheFold>{otherCards}</BelowTheFold>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Checklist } from '../../components/content/Checklist';
@@ -36,32 +37,34 @@ export function TaskInstructions({ task, tone, onSkip }) {
           <ContentBlock key={index} block={block} tone={tone} />
         ))}
       </Card>
-      {task.germanPhrase && (
-        <Card>
-          <Phrase german={task.germanPhrase} translation={task.phraseTranslation} />
-        </Card>
-      )}
-      <RowGroup>
-        <ListRow icon="map-marker-outline" tone={tone} title={t('plan.task.office')}>
-          <AppText variant="small">{task.office}</AppText>
-        </ListRow>
-        <ListRow icon="currency-eur" tone={tone} title={t('plan.task.cost')}>
-          <RichText markup={task.cost} variant="small" />
-        </ListRow>
-        {task.appointmentType && (
-          <ListRow
-            icon="calendar-plus"
-            title={t('calendar.addAppointment')}
-            titleColor="blue"
-            onPress={() => navigation.navigate('AppointmentForm', { taskId: task.id })}
-          />
+      <BelowTheFold>
+        {task.germanPhrase && (
+          <Card>
+            <Phrase german={task.germanPhrase} translation={task.phraseTranslation} />
+          </Card>
         )}
-      </RowGroup>
-      {task.checklistId && (
-        <Card>
-          <Checklist checklistId={task.checklistId} />
-        </Card>
-      )}
+        <RowGroup>
+          <ListRow icon="map-marker-outline" tone={tone} title={t('plan.task.office')}>
+            <AppText variant="small">{task.office}</AppText>
+          </ListRow>
+          <ListRow icon="currency-eur" tone={tone} title={t('plan.task.cost')}>
+            <RichText markup={task.cost} variant="small" />
+          </ListRow>
+          {task.appointmentType && (
+            <ListRow
+              icon="calendar-plus"
+              title={t('calendar.addAppointment')}
+              titleColor="blue"
+              onPress={() => navigation.navigate('AppointmentForm', { taskId: task.id })}
+            />
+          )}
+        </RowGroup>
+        {task.checklistId && (
+          <Card>
+            <Checklist checklistId={task.checklistId} />
+          </Card>
+        )}
+      </BelowTheFold>
     </>
   );
 }

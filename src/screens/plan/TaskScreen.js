@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -57,10 +58,12 @@ export function TaskScreen({ route }) {
       <TaskDateCard item={item} tone={tone} />
       {!isOpen && relatedTasks}
       <TaskInstructions task={task} tone={tone} onSkip={isOpen && (() => changeStatus([item], 'skipped'))} />
-      <LinkSection linkIds={task.linkIds} />
-      {isOpen && relatedTasks}
-      <ArticleSection articleIds={task.articleIds} />
-      <SourcesNote sources={task.sources} factsDate={task.factsDate} />
+      <BelowTheFold>
+        <LinkSection linkIds={task.linkIds} />
+        {isOpen && relatedTasks}
+        <ArticleSection articleIds={task.articleIds} />
+        <SourcesNote sources={task.sources} factsDate={task.factsDate} />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ function createChartTheme(script) {
     text: COLORS.secondaryText,
     mutedText: COLORS.secondaryText,
     typography: {
-      fontFamily: SCRIPT_FONTS[script].faces.regular.fontFamily,
+      fontFamily: SCRIPT_FONTS[script].faces.regular.fontFamily ?? 'sans-serif',
       axisLabelSize: TEXT_VARIANTS.chip.fontSize,
     },
   };
@@ -72,7 +72,7 @@ export function WeightChart({ points, selectedPoint, onSelect }) {
         activeDot={ACTIVE_DOT}
         labelStrategy="show"
         formatXLabel={formatDateLabel}
-        formatYLabel={(kg) => formatNumber(kg)}
+        formatYLabel={(kg) => formatNumber(Math.round(kg * 10) / 10)}
         selectedIndex={points.indexOf(selectedPoint)}
         interaction={{
           mode: 'tap',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
+import { BelowTheFold } from '../../../components/BelowTheFold';
 import { BookmarkButton } from '../../../components/BookmarkButton';
 import { Card } from '../../../components/Card';
 import { ContentBlocks } from '../../../components/content/ContentBlocks';
@@ -29,15 +30,17 @@ export function ArticleScreen({ route }) {
         <AppText weight="medium">{article.summary}</AppText>
       </Card>
       <ContentBlocks blocks={article.blocks} tone={tone} />
-      <TaskSection title={t('plan.inYourPlan')} taskIds={article.taskIds} />
-      {article.termIds.length > 0 && (
-        <>
-          <SectionHeader title={t('learn.article.terms')} />
-          <TermGrid termIds={article.termIds} />
-        </>
-      )}
-      <LinkSection linkIds={article.linkIds} />
-      <SourcesNote sources={article.sources} factsDate={article.factsDate} />
+      <BelowTheFold>
+        <TaskSection title={t('plan.inYourPlan')} taskIds={article.taskIds} />
+        {article.termIds.length > 0 && (
+          <>
+            <SectionHeader title={t('learn.article.terms')} />
+            <TermGrid termIds={article.termIds} />
+          </>
+        )}
+        <LinkSection linkIds={article.linkIds} />
+        <SourcesNote sources={article.sources} factsDate={article.factsDate} />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowTheFold } from '../../../components/BelowTheFold';
 import { BookmarkButton } from '../../../components/BookmarkButton';
 import { Button } from '../../../components/Button';
 import { Footnote } from '../../../components/Footnote';
@@ -59,9 +60,11 @@ export function WeekScreen({ navigation, route }) {
       <WeekPicture record={record} onSelect={selectWeek} />
       <WeekFigures record={record} />
       <WeekTexts record={record} />
-      <WeekMilestones week={week} />
-      <TaskSection title={t('plan.inYourPlan')} taskIds={record.taskIds} />
-      <Footnote icon="information-outline">{t('common.disclaimer.short')}</Footnote>
+      <BelowTheFold>
+        <WeekMilestones week={week} />
+        <TaskSection title={t('plan.inYourPlan')} taskIds={record.taskIds} />
+        <Footnote icon="information-outline">{t('common.disclaimer.short')}</Footnote>
+      </BelowTheFold>
     </Screen>
   );
 }
