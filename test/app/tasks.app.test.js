@@ -151,3 +151,32 @@ test('a personal task that is due tomorrow appears on Home', async () => {
 
   expect(screen.getByText('Call the Standesamt')).toBeOnTheScreen();
 });
+
+describe.each([
+  ['week34', 1],
+  ['born', 0],
+])('in scenario %s, an open task for weeks 29 to 37', (scenario, expectedCount) => {
+  const { title } = getRecord('tasks', 'choose-name', 'en');
+
+  async function openAfterBirthPath() {
+    await launchApp({ scenario });
+    await openTab('Plan');
+    await openTab(/^After birth,/);
+  }
+
+  test(`has ${expectedCount} weeks label in its row`, async () => {
+    await openAfterBirthPath();
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(screen.queryAllByText(/Weeks 29–37/)).toHaveLength(expectedCount);
+  });
+
+  test(`has ${expectedCount} weeks label on its screen`, async () => {
+    await openAfterBirthPath();
+
+    await press(title);
+
+    expect(screen.getByText('Mark as done')).toBeOnTheScreen();
+    expect(screen.queryAllByText('Weeks 29–37')).toHaveLength(expectedCount);
+  });
+});

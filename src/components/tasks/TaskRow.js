@@ -20,6 +20,7 @@ export function openPlanItem(navigation, item) {
 export function TaskCaption({ item }) {
   const { t } = useTranslation();
   const { getWeeksLabel } = useTaskLabels();
+  const weeksLabel = !item.isPersonal && getWeeksLabel(item);
 
   return (
     <AppText variant="caption" color="secondary">
@@ -27,7 +28,8 @@ export function TaskCaption({ item }) {
         t('plan.personal.caption')
       ) : (
         <>
-          <TermSpan termId={item.task.termId} isStatic /> • {getWeeksLabel(item)}
+          <TermSpan termId={item.task.termId} isStatic />
+          {weeksLabel && ` • ${weeksLabel}`}
         </>
       )}
     </AppText>

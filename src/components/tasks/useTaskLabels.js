@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DUE_WEEK } from '../../domain/gestationalAge';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useToday } from '../../store/clockStore';
+import { useProfileStore } from '../../store/profileStore';
 
 const TIMING_APPEARANCES = {
   overdue: { tone: 'amber', icon: 'clock-outline' },
@@ -18,10 +19,16 @@ export function useTaskLabels() {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const today = useToday();
+  const isBorn = useProfileStore((state) => state.profile.birthDate !== null);
 
-  /** Returns the window in weeks of pregnancy, or in weeks of life (from 1) for a task that counts from birth. */
-  function getWeeksLabel({ task, window }) {
+  /**
+   * Returns the window in weeks of pregnancy, or in weeks of life (from 1) for a task that counts from birth.
+   * Returns null for an open task whose pregnancy weeks a recorded birth has made obsolete.
+   */
+  function getWeeksLabel({ task, status, window }) {
     const isAfterBirth = task.windowAnchor === 'birthDate';
+    if (isBorn && !isAfterBirth && status === 'open') return null;
+
     const weekOffset = isAfterBirth ? DUE_WEEK - 1 : 0;
     const startWeek = (window?.startWeek ?? task.windowStartWeek) - weekOffset;
     const endWeek = (window?.endWeek ?? task.windowEndWeek) - weekOffset;

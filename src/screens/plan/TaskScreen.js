@@ -25,6 +25,7 @@ export function TaskScreen({ route }) {
 
   const { task } = item;
   const { tone } = PATH_APPEARANCES[task.path];
+  const weeksLabel = getWeeksLabel(item);
   const isOpen = item.status === 'open';
   const relatedTasks = <TaskSection title={t('plan.task.relatedTasks')} taskIds={task.relatedIds} />;
   const footer = isOpen ? (
@@ -50,7 +51,7 @@ export function TaskScreen({ route }) {
         chips={
           <>
             <Chip icon="account-outline" tone={tone} label={t(`plan.parents.${task.parent}`)} />
-            <Chip tone={tone} label={getWeeksLabel(item)} />
+            {weeksLabel && <Chip tone={tone} label={weeksLabel} />}
             {task.isOptional && <Chip label={t('plan.task.optional')} />}
           </>
         }
