@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Illustration } from '../../components/Illustration';
 import { Screen } from '../../components/Screen';
 import { BackButton } from '../../components/ScreenHeader';
+import { StepIntroduction } from '../../components/StepIntroduction';
 import { useIsShortWindow } from '../../components/windowLayout';
 import { COLORS, RADII, SIZES, SPACING, TONES } from '../../constants/theme';
 import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
@@ -41,15 +41,13 @@ export function OnboardingStep({ stepNumber, spot, title, message, footer, scrol
 
   return (
     <Screen header={<StepHeader stepNumber={stepNumber} />} footer={footer} scrollRef={scrollRef}>
-      <View style={styles.introduction}>
-        <Illustration source={SPOT_IMAGES[spot]} size={spotSize} style={styles.illustration} />
-        <AppText variant="title" role="heading" isCentered maxFontSizeMultiplier={1.4}>
-          {title}
-        </AppText>
-        <AppText color="secondary" isCentered>
-          {message}
-        </AppText>
-      </View>
+      <StepIntroduction
+        picture={<Illustration source={SPOT_IMAGES[spot]} size={spotSize} style={styles.illustration} />}
+        title={title}
+        titleProps={{ variant: 'title' }}
+        message={message}
+        style={styles.introduction}
+      />
       {children}
     </Screen>
   );
@@ -66,6 +64,6 @@ const styles = StyleSheet.create({
   progress: { flex: 1, flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.xs },
   segment: { flex: 1, height: 5, borderRadius: RADII.round, backgroundColor: COLORS.surface },
   reachedSegment: { backgroundColor: TONES.blue.color },
-  introduction: { gap: 6, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+  introduction: { gap: 6 },
   illustration: { alignSelf: 'center', marginBottom: SPACING.sm },
 });

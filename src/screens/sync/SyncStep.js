@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Illustration } from '../../components/Illustration';
 import { Screen } from '../../components/Screen';
+import { StepIntroduction } from '../../components/StepIntroduction';
 import { useHasLargeText, useIsShortWindow } from '../../components/windowLayout';
 import { SPACING } from '../../constants/theme';
 import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
@@ -50,14 +50,11 @@ export function SyncStep({
     <Screen title={t('me.sync.title')} footer={!hasLargeText && footer}>
       <View style={styles.content}>
         <View style={styles.picture}>{picture}</View>
-        <View style={styles.texts}>
-          <AppText variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={1.4} isCentered>
-            {title}
-          </AppText>
-          <AppText color="secondary" isCentered>
-            {message}
-          </AppText>
-        </View>
+        <StepIntroduction
+          title={title}
+          titleProps={{ variant: 'heading', 'aria-level': 2 }}
+          message={message}
+        />
         {children}
       </View>
       {hasLargeText && footer}
@@ -68,6 +65,5 @@ export function SyncStep({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
   picture: { alignItems: 'center' },
-  texts: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
   actions: { gap: SPACING.sm },
 });
