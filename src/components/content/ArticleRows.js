@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ARTICLE_SECTION_APPEARANCES } from '../../constants/appearances';
 import { useRecordsById } from '../../store/contentHooks';
 import { ListRow } from '../ListRow';
-import { RowGroup } from '../RowGroup';
-import { SectionHeader } from '../SectionHeader';
+import { RowSection } from '../RowSection';
 
 export function ArticleRow({ article, ...rowProps }) {
   const navigation = useNavigation();
@@ -22,16 +21,12 @@ export function ArticleRow({ article, ...rowProps }) {
 export function ArticleSection({ articleIds }) {
   const { t } = useTranslation();
   const articles = useRecordsById('articles', articleIds);
-  if (articles.length === 0) return null;
 
   return (
-    <>
-      <SectionHeader title={t('common.readMore')} />
-      <RowGroup>
-        {articles.map((article) => (
-          <ArticleRow key={article.id} article={article} />
-        ))}
-      </RowGroup>
-    </>
+    <RowSection title={t('common.readMore')}>
+      {articles.map((article) => (
+        <ArticleRow key={article.id} article={article} />
+      ))}
+    </RowSection>
   );
 }

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecordsById } from '../../store/contentHooks';
 import { useOpenLink } from '../../store/linkStore';
 import { ListRow } from '../ListRow';
-import { RowGroup } from '../RowGroup';
-import { SectionHeader } from '../SectionHeader';
+import { RowSection } from '../RowSection';
 
 /** One record of `resources`, with its organisation and languages. */
 export function LinkRow({ resource }) {
@@ -27,16 +26,12 @@ export function LinkRow({ resource }) {
 export function LinkSection({ linkIds }) {
   const { t } = useTranslation();
   const resources = useRecordsById('resources', linkIds);
-  if (resources.length === 0) return null;
 
   return (
-    <>
-      <SectionHeader title={t('common.officialLinks')} />
-      <RowGroup>
-        {resources.map((resource) => (
-          <LinkRow key={resource.id} resource={resource} />
-        ))}
-      </RowGroup>
-    </>
+    <RowSection title={t('common.officialLinks')}>
+      {resources.map((resource) => (
+        <LinkRow key={resource.id} resource={resource} />
+      ))}
+    </RowSection>
   );
 }

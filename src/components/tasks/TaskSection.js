@@ -1,21 +1,16 @@
 import { useBundledItems } from '../../store/planStore';
-import { RowGroup } from '../RowGroup';
-import { SectionHeader } from '../SectionHeader';
+import { RowSection } from '../RowSection';
 import { TaskRow } from './TaskRow';
 
 /** The bundled tasks `taskIds` under `title`. It shows nothing after the pregnancy has ended. */
 export function TaskSection({ title, taskIds }) {
   const items = useBundledItems(taskIds);
-  if (items.length === 0) return null;
 
   return (
-    <>
-      <SectionHeader title={title} />
-      <RowGroup>
-        {items.map((item) => (
-          <TaskRow key={item.id} item={item} />
-        ))}
-      </RowGroup>
-    </>
+    <RowSection title={title}>
+      {items.map((item) => (
+        <TaskRow key={item.id} item={item} />
+      ))}
+    </RowSection>
   );
 }

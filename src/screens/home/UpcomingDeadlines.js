@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../components/RowGroup';
-import { SectionHeader } from '../../components/SectionHeader';
+import { RowSection } from '../../components/RowSection';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { getNearDeadlines } from '../../domain/planItems';
 import { useToday } from '../../store/clockStore';
@@ -9,16 +8,12 @@ import { useToday } from '../../store/clockStore';
 export function UpcomingDeadlines({ items }) {
   const { t } = useTranslation();
   const deadlineItems = getNearDeadlines(items, useToday());
-  if (deadlineItems.length === 0) return null;
 
   return (
-    <>
-      <SectionHeader title={t('home.deadlines')} />
-      <RowGroup>
-        {deadlineItems.map((item) => (
-          <TaskRow key={item.id} item={item} isCompact />
-        ))}
-      </RowGroup>
-    </>
+    <RowSection title={t('home.deadlines')}>
+      {deadlineItems.map((item) => (
+        <TaskRow key={item.id} item={item} isCompact />
+      ))}
+    </RowSection>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MilestoneRow } from '../../../components/MilestoneRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { SectionHeader } from '../../../components/SectionHeader';
+import { RowSection } from '../../../components/RowSection';
 import { useRecords } from '../../../store/contentHooks';
 
 /** The milestones of pregnancy week `week`. Those that count from the birth are left out. */
@@ -10,16 +9,12 @@ export function WeekMilestones({ week }) {
   const milestones = useRecords('milestones').filter(
     (milestone) => milestone.windowAnchor === 'dueDate' && milestone.week === week,
   );
-  if (milestones.length === 0) return null;
 
   return (
-    <>
-      <SectionHeader title={t('learn.week.milestones')} />
-      <RowGroup>
-        {milestones.map((milestone) => (
-          <MilestoneRow key={milestone.id} milestone={milestone} subtitle={milestone.summary} />
-        ))}
-      </RowGroup>
-    </>
+    <RowSection title={t('learn.week.milestones')}>
+      {milestones.map((milestone) => (
+        <MilestoneRow key={milestone.id} milestone={milestone} subtitle={milestone.summary} />
+      ))}
+    </RowSection>
   );
 }
