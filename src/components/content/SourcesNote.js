@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { AppText } from '../AppText';
 import { Footnote } from '../Footnote';
+import { DisclaimerFootnote } from './DisclaimerFootnote';
 
 /** The short disclaimer, with the sources of a task or article and the date of its facts. */
 export function SourcesNote({ sources, factsDate }) {
@@ -10,7 +11,7 @@ export function SourcesNote({ sources, factsDate }) {
 
   return (
     <>
-      <Footnote icon="information-outline">{t('common.disclaimer.short')}</Footnote>
+      <DisclaimerFootnote />
       <Footnote>
         {t('common.sources', { date: formatDate(factsDate, 'fullDate') })}{' '}
         <AppText isGerman>{sources.join('; ')}</AppText>

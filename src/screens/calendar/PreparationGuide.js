@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ArticleSection } from '../../components/content/ArticleRows';
+import { DisclaimerFootnote } from '../../components/content/DisclaimerFootnote';
 import { Phrase } from '../../components/content/Phrase';
 import { TextList } from '../../components/content/TextList';
-import { Footnote } from '../../components/Footnote';
 import { SectionHeader } from '../../components/SectionHeader';
 
 const GUIDE_LISTS = ['whatHappens', 'whatToBring', 'whatToAsk'];
@@ -24,7 +24,7 @@ export function PreparationGuide({ guide, tone }) {
         <Phrase german={guide.germanPhrase} translation={guide.phraseTranslation} />
       </Card>
       <ArticleSection articleIds={guide.articleIds} />
-      <Footnote icon="information-outline">{t('common.disclaimer.short')}</Footnote>
+      <DisclaimerFootnote />
     </>
   );
 }

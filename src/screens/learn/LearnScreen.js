@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { DisclaimerFootnote } from '../../components/content/DisclaimerFootnote';
 import { FeatureGrid, FeatureTile } from '../../components/FeatureTile';
-import { Footnote } from '../../components/Footnote';
 import { Screen } from '../../components/Screen';
 import { TabTitle } from '../../components/ScreenHeader';
 import { ARTICLE_SECTION_APPEARANCES } from '../../constants/appearances';
@@ -40,7 +40,7 @@ export function LearnScreen({ navigation }) {
           />
         ))}
       </FeatureGrid>
-      <Footnote icon="information-outline">{t('common.disclaimer.short')}</Footnote>
+      <DisclaimerFootnote />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { DisclaimerFootnote } from '../../components/content/DisclaimerFootnote';
 import { DateTile } from '../../components/DateTile';
 import { Footnote } from '../../components/Footnote';
 import { ListRow } from '../../components/ListRow';
@@ -49,7 +50,7 @@ export function KeyDatesScreen({ navigation }) {
         ))}
       </View>
       <Footnote>{t('plan.keyDates.note')}</Footnote>
-      <Footnote icon="information-outline">{t('common.disclaimer.short')}</Footnote>
+      <DisclaimerFootnote />
     </Screen>
   );
 }

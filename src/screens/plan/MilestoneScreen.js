@@ -4,9 +4,9 @@ import { Card } from '../../components/Card';
 import { ArticleSection } from '../../components/content/ArticleRows';
 import { ContentBlock } from '../../components/content/ContentBlocks';
 import { ContentTitle } from '../../components/content/ContentTitle';
+import { DisclaimerFootnote } from '../../components/content/DisclaimerFootnote';
 import { LinkSection } from '../../components/content/LinkRows';
 import { DateTile } from '../../components/DateTile';
-import { Footnote } from '../../components/Footnote';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { TaskSection } from '../../components/tasks/TaskSection';
@@ -44,7 +44,7 @@ export function MilestoneScreen({ route }) {
       <TaskSection title={t('plan.inYourPlan')} taskIds={milestone.taskIds} />
       <ArticleSection articleIds={milestone.articleIds} />
       <LinkSection linkIds={milestone.linkIds} />
-      <Footnote icon="information-outline">{t('common.disclaimer.short')}</Footnote>
+      <DisclaimerFootnote />
     </Screen>
   );
 }

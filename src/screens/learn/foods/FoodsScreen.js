@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Footnote } from '../../../components/Footnote';
+import { DisclaimerFootnote } from '../../../components/content/DisclaimerFootnote';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { getSectionItemType, SectionListItem } from '../../../components/SectionListItem';
@@ -36,7 +36,7 @@ export function FoodsScreen({ navigation }) {
       getItemType={getSectionItemType}
       renderItem={({ item }) => <SectionListItem item={item} renderRow={renderFood} />}
       ListEmptyComponent={<NoResults query={query} message={t('learn.foods.noResultsMessage')} isFiltered />}
-      ListFooterComponent={<Footnote icon="information-outline">{t('common.disclaimer.short')}</Footnote>}
+      ListFooterComponent={<DisclaimerFootnote />}
     >
       {!results && (
         <>

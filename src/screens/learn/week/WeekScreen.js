@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BelowTheFold } from '../../../components/BelowTheFold';
 import { BookmarkButton } from '../../../components/BookmarkButton';
 import { Button } from '../../../components/Button';
-import { Footnote } from '../../../components/Footnote';
+import { DisclaimerFootnote } from '../../../components/content/DisclaimerFootnote';
 import { SupportCards } from '../../../components/profile/SupportCards';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -63,7 +63,7 @@ export function WeekScreen({ navigation, route }) {
       <BelowTheFold>
         <WeekMilestones week={week} />
         <TaskSection title={t('plan.inYourPlan')} taskIds={record.taskIds} />
-        <Footnote icon="information-outline">{t('common.disclaimer.short')}</Footnote>
+        <DisclaimerFootnote />
       </BelowTheFold>
     </Screen>
   );
