@@ -14,6 +14,11 @@ export function formatOrdinalWeek({ week }) {
   return `${week + 1}. SSW`;
 }
 
+/** Joins the parts of a caption and omits the empty ones. */
+export function joinLabels(...labels) {
+  return labels.filter(Boolean).join(' • ');
+}
+
 /** Returns the date and number formatters of `language`. */
 export function createFormats(language) {
   const { loadDateLocale, patterns, hasOrdinalFirstDay, separators, euroPattern } = FORMAT_RULES[language];

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { APPOINTMENT_APPEARANCES } from '../../constants/appearances';
 import { toDateString, toTimeString } from '../../domain/calendarDate';
+import { joinLabels } from '../../i18n/formats';
 import { ListRow } from '../ListRow';
 import { useDayLabel } from '../useDayLabel';
 
@@ -20,7 +21,7 @@ export function AppointmentRow({ appointment, ...rowProps }) {
     <ListRow
       {...APPOINTMENT_APPEARANCES[type]}
       title={title}
-      subtitle={location ? `${dayAndTime} • ${location}` : dayAndTime}
+      subtitle={joinLabels(dayAndTime, location)}
       onPress={() => navigation.navigate('Appointment', { id })}
       {...rowProps}
     />

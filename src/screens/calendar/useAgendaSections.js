@@ -3,7 +3,7 @@ import { useDayLabel } from '../../components/useDayLabel';
 import { getAppointmentsBetween, splitAppointments } from '../../domain/agenda';
 import { getFirstDateOfMonth } from '../../domain/calendarDate';
 import { getVisibleGestationalAge } from '../../domain/pregnancyStage';
-import { formatGestationalAge } from '../../i18n/formats';
+import { formatGestationalAge, joinLabels } from '../../i18n/formats';
 import { useAppointments, useAppointmentStore } from '../../store/appointmentStore';
 import { useClockStore } from '../../store/clockStore';
 import { useScheduledMilestones } from '../../store/planStore';
@@ -24,8 +24,12 @@ export function useAgendaSections({ month, selectedDate }) {
   const monthMilestones = useScheduledMilestones().filter(({ date }) => getFirstDateOfMonth(date) === month);
 
   function toMilestoneRow(milestone) {
-    const labels = [getDayLabel(milestone.date), milestone.isProvisional && t('plan.keyDates.provisional')];
-    return { id: milestone.id, milestone, subtitle: labels.filter(Boolean).join(' • ') };
+    const provisionalLabel = milestone.isProvisional && t('plan.keyDates.provisional');
+    return {
+      id: milestone.id,
+      milestone,
+      subtitle: joinLabels(getDayLabel(milestone.date), provisionalLabel),
+    };
   }
 
   const dayAppointments = selectedDate

@@ -7,11 +7,6 @@ import { formatGestationalAge } from '../../i18n/formats';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useProfile } from '../../store/profileStore';
 
-/** Joins the parts of a caption and omits the empty ones. */
-export function joinLabels(...labels) {
-  return labels.filter(Boolean).join(' • ');
-}
-
 /** Returns the label functions that the logs and their summaries share. */
 export function useLogLabels() {
   const { t } = useTranslation();

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { toDateString } from '../../domain/calendarDate';
+import { joinLabels } from '../../i18n/formats';
 import { useMovementStore } from '../../store/movementStore';
 import { useSyncPeerStore } from '../../store/syncPeerStore';
 import { useBookmarkedRecords } from '../../store/useBookmarkedRecords';
 import { useVoiceStore } from '../../store/voiceStore';
 import { useWeightStore } from '../../store/weightStore';
-import { joinLabels, useLogLabels } from './useLogLabels';
+import { useLogLabels } from './useLogLabels';
 
 /** Returns the line under each entry point, by route name. */
 export function useMeSummaries() {

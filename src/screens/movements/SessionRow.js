@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../components/DeleteButton';
 import { ListRow } from '../../components/ListRow';
 import { toTimeString } from '../../domain/calendarDate';
+import { joinLabels } from '../../i18n/formats';
 import { useMovementStore } from '../../store/movementStore';
 import { useTryWrite } from '../../store/useTryWrite';
-import { joinLabels, useLogLabels } from '../me/useLogLabels';
+import { useLogLabels } from '../me/useLogLabels';
 
 export function SessionRow({ session }) {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import { ListRow } from '../../components/ListRow';
 import { formatTimer } from '../../domain/duration';
 import { getFormErrors } from '../../domain/formErrors';
 import { recordingSchema } from '../../domain/recordingSchema';
+import { joinLabels } from '../../i18n/formats';
 import { useVoiceStore } from '../../store/voiceStore';
-import { joinLabels } from '../me/useLogLabels';
 
 function SavedNotice({ durationSec, stopReason }) {
   const { t } = useTranslation();

@@ -6,9 +6,10 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { toDateString } from '../../domain/calendarDate';
 import { formatTimer } from '../../domain/duration';
+import { joinLabels } from '../../i18n/formats';
 import { usePlaybackStore } from '../../store/playbackStore';
 import { useHasAudio } from '../../store/voiceStore';
-import { joinLabels, useLogLabels } from '../me/useLogLabels';
+import { useLogLabels } from '../me/useLogLabels';
 import { PlaybackProgress } from './PlaybackProgress';
 
 function PlayButton({ recording, isPlaying }) {

@@ -6,8 +6,9 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { SPACING } from '../../constants/theme';
 import { createChartPoints } from '../../domain/weightChart';
+import { joinLabels } from '../../i18n/formats';
 import { useLocale } from '../../i18n/LocaleProvider';
-import { joinLabels, useLogLabels } from '../me/useLogLabels';
+import { useLogLabels } from '../me/useLogLabels';
 import { WeightChart } from './WeightChart';
 
 /** The chart of at least one of `entries`, headed by the tapped entry or else the latest. */

@@ -6,8 +6,9 @@ import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { flattenSections, getSectionItemType, SectionListItem } from '../../components/SectionListItem';
 import { usePagedItems } from '../../components/usePagedItems';
+import { joinLabels } from '../../i18n/formats';
 import { useWeightStore } from '../../store/weightStore';
-import { joinLabels, useLogLabels } from '../me/useLogLabels';
+import { useLogLabels } from '../me/useLogLabels';
 import { WeightChartCard } from './WeightChartCard';
 
 export function WeightScreen({ navigation }) {
