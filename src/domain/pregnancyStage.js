@@ -16,6 +16,11 @@ export function getPregnancyStage({ dueDate, birthDate, hasPregnancyEnded }, tod
   return remainingDayCount === 0 ? 'dueToday' : 'pastDue';
 }
 
+/** Returns whether the after-birth tasks come first in `stage`. */
+export function isAfterBirthStage(stage) {
+  return stage === 'pastDue' || stage === 'born';
+}
+
 /** Returns the gestational age to show beside `date`, or null if `date` is outside the pregnancy. */
 export function getVisibleGestationalAge({ dueDate, birthDate, hasPregnancyEnded }, date) {
   if (!dueDate || hasPregnancyEnded || (birthDate && date > birthDate)) return null;

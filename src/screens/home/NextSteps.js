@@ -7,6 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { OverdueSummary } from '../../components/tasks/OverdueSummary';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { getItemsWithTiming, getNextSteps } from '../../domain/planItems';
+import { isAfterBirthStage } from '../../domain/pregnancyStage';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { usePlanItems } from '../../store/planStore';
 import { UpcomingDeadlines } from './UpcomingDeadlines';
@@ -34,12 +35,11 @@ export function NextSteps({ stage }) {
   const navigation = useNavigation();
   const items = usePlanItems();
   const nextSteps = getNextSteps(items);
-  const isAfterDueDate = stage === 'pastDue' || stage === 'born';
 
   return (
     <>
       <SectionHeader
-        title={isAfterDueDate ? t('home.afterBirthSteps') : t('home.nextSteps')}
+        title={isAfterBirthStage(stage) ? t('home.afterBirthSteps') : t('home.nextSteps')}
         actionLabel={t('home.seePlan')}
         onAction={() => navigation.navigate('Plan')}
       />

@@ -14,6 +14,7 @@ import { TailoringRow } from '../../components/tasks/PlanToolRows';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { SPACING } from '../../constants/theme';
 import { groupItemsByTiming } from '../../domain/planItems';
+import { isAfterBirthStage } from '../../domain/pregnancyStage';
 import { usePlanItems } from '../../store/planStore';
 import { usePregnancyStage } from '../../store/profileStore';
 import { PathSelector } from './PathSelector';
@@ -28,7 +29,7 @@ export function PlanScreen({ navigation }) {
   const [chosenPath, setChosenPath] = useState(null);
 
   const hasEnded = stage === 'ended';
-  const path = chosenPath ?? (stage === 'pastDue' || stage === 'born' ? 'after_birth' : 'medical');
+  const path = chosenPath ?? (isAfterBirthStage(stage) ? 'after_birth' : 'medical');
   const shownItems = hasEnded ? items : items.filter((item) => item.path === path);
   const sections = groupItemsByTiming(shownItems).map((group) => ({
     id: group.timing,
