@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { useIsNarrowWindow } from './windowLayout';
 
 export function BackButton() {
   const { t } = useTranslation();
@@ -32,27 +31,6 @@ export function ScreenHeader({ title, action }) {
   );
 }
 
-/** The large title at the start of a tab's content, with an optional `overline` and `action`. */
-export function TabTitle({ title, overline, action }) {
-  const titleVariant = useIsNarrowWindow() ? 'heading' : 'title';
-
-  return (
-    <View style={styles.tabTitle}>
-      <View style={styles.tabTexts}>
-        {overline && (
-          <AppText variant="caption" color="secondary">
-            {overline}
-          </AppText>
-        )}
-        <AppText variant={titleVariant} role="heading" maxFontSizeMultiplier={1.4}>
-          {title}
-        </AppText>
-      </View>
-      {action}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
@@ -63,13 +41,4 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   action: { minWidth: SIZES.touchTarget },
-  tabTitle: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    minHeight: SIZES.touchTarget,
-  },
-  tabTexts: { flexShrink: 1, paddingHorizontal: SPACING.xs },
 });

@@ -9,8 +9,8 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '../../components/F
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { MilestoneRow } from '../../components/MilestoneRow';
-import { TabTitle } from '../../components/ScreenHeader';
 import { flattenSections, getSectionItemType, SectionListItem } from '../../components/SectionListItem';
+import { TabTitle } from '../../components/TabTitle';
 import { getFirstDateOfMonth } from '../../domain/calendarDate';
 import { useAppointments } from '../../store/appointmentStore';
 import { useToday } from '../../store/clockStore';

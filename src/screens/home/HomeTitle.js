@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { TabTitle } from '../../components/ScreenHeader';
+import { TabTitle } from '../../components/TabTitle';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useToday } from '../../store/clockStore';
 

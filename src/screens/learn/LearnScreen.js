@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DisclaimerFootnote } from '../../components/content/DisclaimerFootnote';
 import { FeatureGrid, FeatureTile } from '../../components/FeatureTile';
 import { Screen } from '../../components/Screen';
-import { TabTitle } from '../../components/ScreenHeader';
+import { TabTitle } from '../../components/TabTitle';
 import { ARTICLE_SECTION_APPEARANCES } from '../../constants/appearances';
 import { useHasPregnancyEnded } from '../../store/profileStore';
 import { SearchButton } from './search/SearchField';

@@ -4,7 +4,7 @@ import { Footnote } from '../../components/Footnote';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
-import { TabTitle } from '../../components/ScreenHeader';
+import { TabTitle } from '../../components/TabTitle';
 import { useMeSummaries } from './useMeSummaries';
 
 const TILES = [
