@@ -6,7 +6,8 @@ import { useLocale } from '../../i18n/LocaleProvider';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { DatePickerCalendar } from './DatePickerCalendar';
-import { Field, PickerButton } from './Field';
+import { Field } from './Field';
+import { PickerButton } from './PickerButton';
 
 /** The height of a month with six weeks. A fixed height keeps the arrows in position while paging. */
 const CALENDAR_HEIGHT = 340;

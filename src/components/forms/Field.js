@@ -2,8 +2,6 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SIZES, SPACING, TONES } from '../../constants/theme';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
 
 export function FieldError({ message }) {
   useEffect(() => {
@@ -40,23 +38,6 @@ export function getControlStyle({ error, isActive }) {
   return [styles.control, isActive && styles.activeControl, error && styles.invalidControl];
 }
 
-/** A control that shows a value and opens a picker. */
-export function PickerButton({ label, icon, valueText, placeholder, error, isActive, ...touchableProps }) {
-  return (
-    <Touchable
-      aria-label={`${label}: ${valueText ?? placeholder}`}
-      style={[getControlStyle({ error, isActive }), styles.pickerButton]}
-      {...touchableProps}
-    >
-      <Icon name={icon} size={20} color={TONES.blue.color} />
-      <AppText color={valueText ? 'primary' : 'secondary'} style={styles.value}>
-        {valueText ?? placeholder}
-      </AppText>
-      <Icon name="chevron-down" size={20} color={COLORS.outline} />
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   field: { gap: 6 },
   control: {
@@ -70,6 +51,4 @@ const styles = StyleSheet.create({
   },
   activeControl: { borderColor: TONES.blue.color, boxShadow: `0 0 0 1px ${TONES.blue.color}` },
   invalidControl: { borderColor: TONES.coral.color, boxShadow: `0 0 0 1px ${TONES.coral.color}` },
-  pickerButton: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  value: { flex: 1 },
 });

@@ -2,7 +2,8 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/theme';
-import { Field, PickerButton } from './Field';
+import { Field } from './Field';
+import { PickerButton } from './PickerButton';
 
 /**
  * Picks one of `options` (`{ value, label, icon }`). iOS unfolds its wheel below the button. Android's picker

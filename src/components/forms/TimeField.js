@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { Field, PickerButton } from './Field';
+import { Field } from './Field';
+import { PickerButton } from './PickerButton';
 
 /** Picks an `HH:mm` time with the platform's picker. */
 export function TimeField({ label, hint, value, onChange }) {
