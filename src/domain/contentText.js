@@ -29,3 +29,8 @@ export function getReadingMinutes({ summary, blocks }, script) {
   const characterCount = [summary, ...getBlockTexts(blocks)].join('').length;
   return Math.ceil(characterCount / CHARACTERS_PER_MINUTE[script]);
 }
+
+/** Returns the term with its grammatical article: "die Hebamme". */
+export function getTermHeadword({ article, germanTerm }) {
+  return article ? `${article} ${germanTerm}` : germanTerm;
+}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { getTermHeadword } from '../../domain/contentText';
 import { useRecord } from '../../store/contentHooks';
 import { useOverlayStore } from '../../store/overlayStore';
 import { useSpeech } from '../../store/useSpeech';
@@ -12,11 +13,6 @@ import { Dialog } from '../Dialog';
 import { useLargeTextItemStyle } from '../windowLayout';
 import { RichText } from './RichText';
 import { NoVoiceNote, SpeakButton } from './SpeakButton';
-
-/** Returns the term with its grammatical article: "die Hebamme". */
-export function getTermHeadword({ article, germanTerm }) {
-  return article ? `${article} ${germanTerm}` : germanTerm;
-}
 
 function TermDialog({ termId, onClose }) {
   const { t } = useTranslation();

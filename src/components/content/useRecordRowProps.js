@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ARTICLE_SECTION_APPEARANCES, PATH_APPEARANCES } from '../../constants/appearances';
 import { SIZES } from '../../constants/theme';
 import { SIZE_IMAGES } from '../../data/illustrations/sizeImages';
+import { getTermHeadword } from '../../domain/contentText';
 import { useShowTerm } from '../../store/overlayStore';
 import { AppText } from '../AppText';
 import { Illustration } from '../Illustration';
-import { getTermHeadword } from './TermSheet';
 
 /**
  * Returns the `ListRow` props that name and open the `record` of a content `type` other than 'food', and its

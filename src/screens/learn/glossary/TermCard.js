@@ -4,9 +4,9 @@ import { BookmarkButton } from '../../../components/BookmarkButton';
 import { Card } from '../../../components/Card';
 import { RichText } from '../../../components/content/RichText';
 import { NoVoiceNote, SpeakButton } from '../../../components/content/SpeakButton';
-import { getTermHeadword } from '../../../components/content/TermSheet';
 import { useLargeTextItemStyle } from '../../../components/windowLayout';
 import { SPACING } from '../../../constants/theme';
+import { getTermHeadword } from '../../../domain/contentText';
 import { useSpeech } from '../../../store/useSpeech';
 
 function TermHeader({ term }) {
