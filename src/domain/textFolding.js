@@ -22,7 +22,7 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(''
  * Returns `text` without the differences that keyboards and habits cause: letter case, character width,
  * accents, Arabic vowel marks and hamza, direction marks and extra spaces.
  */
-export function foldText(text) {
+function foldText(text) {
   return text
     .normalize('NFKD')
     .replace(COMBINING_MARKS, '')

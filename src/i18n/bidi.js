@@ -1,4 +1,3 @@
-const RIGHT_TO_LEFT_MARK = '\u200f';
 const NO_BREAK_SPACE = '\u00a0';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
@@ -20,5 +19,5 @@ export function isolateDigitGroups(text) {
   return text.replace(DIGIT_GROUPS, (group) => isolateLeftToRight(group.replaceAll(' ', NO_BREAK_SPACE)));
 }
 
-/** Android takes a paragraph's direction from its first letter, so each paragraph starts with this mark. */
-export const RIGHT_TO_LEFT_PARAGRAPH_START = RIGHT_TO_LEFT_MARK;
+/** Android takes a paragraph's direction from its first letter, so each paragraph starts with a right-to-left mark. */
+export const RIGHT_TO_LEFT_PARAGRAPH_START = '\u200f';

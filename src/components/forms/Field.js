@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SIZES, SPACING, TONES } from '../../constants/theme';
 import { AppText } from '../AppText';
 
-export function FieldError({ message }) {
+function FieldError({ message }) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
