@@ -6,7 +6,7 @@ import { ScreenFrame, useContentPadding } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
 
 /** Otherwise FlashList keeps the first visible row in position and scrolls a new first row out of view. */
-const FREE_CONTENT_POSITION = { disabled: true };
+const DISABLED_SCROLL_ANCHORING = { disabled: true };
 
 /** How far beyond the viewport rows are rendered, in points. */
 const DRAW_DISTANCE = 150;
@@ -43,7 +43,7 @@ export function ListScreen({
       keyExtractor={getItemId}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={FREE_CONTENT_POSITION}
+      maintainVisibleContentPosition={DISABLED_SCROLL_ANCHORING}
       contentContainerStyle={contentPadding}
       ListHeaderComponent={children ? <View style={styles.listHeader}>{children}</View> : null}
       {...listProps}

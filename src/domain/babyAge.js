@@ -1,8 +1,8 @@
 import { countDaysBetween, DAYS_PER_WEEK } from './calendarDate';
 import { getLifeMonthEndDate } from './planningDates';
 
-const FIRST_DAY_COUNT_IN_WEEKS = 14;
-const FIRST_MONTH_COUNT_IN_MONTHS = 3;
+const MIN_DAY_COUNT_FOR_WEEKS = 14;
+const MIN_MONTH_COUNT_FOR_MONTHS = 3;
 
 function countCompletedMonths(birthDate, today) {
   let monthCount = 0;
@@ -16,7 +16,7 @@ export function getBabyAge(birthDate, today) {
   const monthCount = countCompletedMonths(birthDate, today);
   const dayOfLife = dayCount + 1;
 
-  if (monthCount >= FIRST_MONTH_COUNT_IN_MONTHS) return { unit: 'months', count: monthCount, dayOfLife };
-  if (dayCount < FIRST_DAY_COUNT_IN_WEEKS) return { unit: 'days', count: dayCount, dayOfLife };
+  if (monthCount >= MIN_MONTH_COUNT_FOR_MONTHS) return { unit: 'months', count: monthCount, dayOfLife };
+  if (dayCount < MIN_DAY_COUNT_FOR_WEEKS) return { unit: 'days', count: dayCount, dayOfLife };
   return { unit: 'weeks', count: Math.floor(dayCount / DAYS_PER_WEEK), dayOfLife };
 }

@@ -1,4 +1,4 @@
-/** The tasks on the "Your dates" timeline. A `isSingleDay` entry shows only the last day of the task's window. */
+/** The tasks on the "Your dates" timeline. An `isSingleDay` entry shows only the last day of the task's window. */
 const KEY_DATE_TASKS = [
   { id: 'firstUltrasound', taskId: 'first-ultrasound' },
   { id: 'secondUltrasound', taskId: 'second-ultrasound' },

@@ -9,23 +9,27 @@ const UNSPACED_IDEOGRAPHS = /^[\u4e00-\u9fff]{4,}$/;
 const MATCH_RULES = [
   {
     isNameMatch: true,
-    test: ({ names }, { phrase, unspacedPhrase }) => names.includes(phrase) || names.includes(unspacedPhrase),
+    matchesEntry: ({ names }, { phrase, unspacedPhrase }) =>
+      names.includes(phrase) || names.includes(unspacedPhrase),
   },
-  { isNameMatch: true, test: ({ names }, { phrase }) => names.some((name) => name.startsWith(phrase)) },
   {
     isNameMatch: true,
-    test: ({ nameText }, { wordStarts }) => includesAll(nameText, wordStarts.map(endWord)),
+    matchesEntry: ({ names }, { phrase }) => names.some((name) => name.startsWith(phrase)),
   },
-  { isNameMatch: true, test: ({ nameText }, { wordStarts }) => includesAll(nameText, wordStarts) },
-  { isNameMatch: true, test: ({ keywordText }, { infixes }) => includesAll(keywordText, infixes) },
-  { isNameMatch: false, test: ({ fullText }, { wordStarts }) => includesAll(fullText, wordStarts) },
+  {
+    isNameMatch: true,
+    matchesEntry: ({ nameText }, { wordStarts }) => includesAll(nameText, wordStarts.map(appendWordBoundary)),
+  },
+  { isNameMatch: true, matchesEntry: ({ nameText }, { wordStarts }) => includesAll(nameText, wordStarts) },
+  { isNameMatch: true, matchesEntry: ({ keywordText }, { infixes }) => includesAll(keywordText, infixes) },
+  { isNameMatch: false, matchesEntry: ({ fullText }, { wordStarts }) => includesAll(fullText, wordStarts) },
 ];
 
 function includesAll(text, parts) {
   return parts.every((part) => text.includes(part));
 }
 
-function endWord(word) {
+function appendWordBoundary(word) {
   return `${word} `;
 }
 
@@ -44,19 +48,19 @@ function parseQuery(query) {
   const phrase = foldSearchText(query);
   const words = removeArabicArticles(phrase).split(' ');
   // Chinese and Japanese have no spaces and Arabic attaches prefixes, so their words match anywhere.
-  const startWord = (word) => (LATIN_WORD.test(word) ? ` ${word}` : word);
+  const prependWordBoundary = (word) => (LATIN_WORD.matchesEntry(word) ? ` ${word}` : word);
   return {
     phrase,
     unspacedPhrase: phrase.replace(/ /g, ''),
-    wordStarts: words.map(startWord),
-    infixes: words.map((word) => (word.length < MIN_INFIX_LENGTH ? startWord(word) : word)),
+    wordStarts: words.map(prependWordBoundary),
+    infixes: words.map((word) => (word.length < MIN_INFIX_LENGTH ? prependWordBoundary(word) : word)),
   };
 }
 
 function rankEntries(index, parsedQuery) {
   const resultsByRule = MATCH_RULES.map(() => []);
   for (const entry of index) {
-    const ruleIndex = MATCH_RULES.findIndex(({ test }) => test(entry, parsedQuery));
+    const ruleIndex = MATCH_RULES.findIndex(({ matchesEntry }) => matchesEntry(entry, parsedQuery));
     if (ruleIndex >= 0) {
       resultsByRule[ruleIndex].push({ ...entry.result, isNameMatch: MATCH_RULES[ruleIndex].isNameMatch });
     }
@@ -89,7 +93,7 @@ export function searchIndex(index, query) {
   if (parsedQuery.phrase === '') return [];
 
   const results = rankEntries(index, parsedQuery);
-  if (results.length > 0 || !UNSPACED_IDEOGRAPHS.test(parsedQuery.phrase)) return results;
+  if (results.length > 0 || !UNSPACED_IDEOGRAPHS.matchesEntry(parsedQuery.phrase)) return results;
   // The query may be several words. Hermes has no word segmenter, so each ideograph counts as one.
   return rankEntries(index, parseQuery([...parsedQuery.phrase].join(' ')));
 }

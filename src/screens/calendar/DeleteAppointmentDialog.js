@@ -10,25 +10,25 @@ export function DeleteAppointmentDialog({ appointment: { id, seriesId }, onClose
   const navigation = useNavigation();
   const tryWrite = useTryWrite();
   const deleteAppointments = useAppointmentStore((state) => state.deleteAppointments);
-  const seriesIds = useAppointments()
+  const seriesAppointmentIds = useAppointments()
     .filter((appointment) => seriesId !== null && appointment.seriesId === seriesId)
     .map((appointment) => appointment.id);
 
-  async function deleteAndLeave(ids) {
+  async function confirmDeletion(ids) {
     const message = t('calendar.delete.deleted', { count: ids.length });
     if (await tryWrite(() => deleteAppointments(ids), { message })) navigation.goBack();
   }
 
-  const isInSeries = seriesIds.length > 1;
+  const isInSeries = seriesAppointmentIds.length > 1;
   const actions = isInSeries
     ? [
-        { label: t('calendar.delete.thisOne'), onPress: () => deleteAndLeave([id]) },
+        { label: t('calendar.delete.thisOne'), onPress: () => confirmDeletion([id]) },
         {
-          label: t('calendar.delete.wholeSeries', { total: seriesIds.length }),
-          onPress: () => deleteAndLeave(seriesIds),
+          label: t('calendar.delete.wholeSeries', { total: seriesAppointmentIds.length }),
+          onPress: () => confirmDeletion(seriesAppointmentIds),
         },
       ]
-    : [{ label: t('calendar.delete.confirm'), onPress: () => deleteAndLeave([id]) }];
+    : [{ label: t('calendar.delete.confirm'), onPress: () => confirmDeletion([id]) }];
 
   return (
     <ConfirmDialog

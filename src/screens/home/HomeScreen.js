@@ -3,8 +3,8 @@ import { Screen } from '../../components/Screen';
 import { TailoringRow } from '../../components/tasks/PlanToolRows';
 import { usePregnancyStage, useProfile } from '../../store/profileStore';
 import { BabyOverview } from './BabyOverview';
+import { CurrentMilestones } from './CurrentMilestones';
 import { HomeShortcuts } from './HomeShortcuts';
-import { MilestoneCards } from './MilestoneCards';
 import { NextAppointmentCard } from './NextAppointmentCard';
 import { NextSteps } from './NextSteps';
 import { NoDateOverview } from './NoDateOverview';
@@ -40,7 +40,7 @@ export function HomeScreen() {
             </RowGroup>
           )}
           <NextSteps stage={stage} />
-          <MilestoneCards />
+          <CurrentMilestones />
           <HomeShortcuts stage={stage} />
         </>
       )}

@@ -28,9 +28,9 @@ export function PlanScreen({ navigation }) {
   const items = usePlanItems();
   const [chosenPath, setChosenPath] = useState(null);
 
-  const hasEnded = stage === 'ended';
+  const hasPregnancyEnded = stage === 'ended';
   const path = chosenPath ?? (isAfterBirthStage(stage) ? 'after_birth' : 'medical');
-  const shownItems = hasEnded ? items : items.filter((item) => item.path === path);
+  const shownItems = hasPregnancyEnded ? items : items.filter((item) => item.path === path);
   const sections = groupItemsByTiming(shownItems).map((group) => ({
     id: group.timing,
     title: t(`plan.groups.${group.timing}`),
@@ -39,7 +39,7 @@ export function PlanScreen({ navigation }) {
 
   const footer = (
     <View style={styles.footer}>
-      {!hasEnded && (
+      {!hasPregnancyEnded && (
         <>
           <OverdueSummary items={items} />
           <RowGroup>
@@ -68,7 +68,7 @@ export function PlanScreen({ navigation }) {
       <TabTitle
         title={t('plan.title')}
         action={
-          !hasEnded && (
+          !hasPregnancyEnded && (
             <Button
               variant="pill"
               icon="timeline-clock-outline"
@@ -78,7 +78,11 @@ export function PlanScreen({ navigation }) {
           )
         }
       />
-      {hasEnded ? <SupportCards /> : <PathSelector items={items} value={path} onChange={setChosenPath} />}
+      {hasPregnancyEnded ? (
+        <SupportCards />
+      ) : (
+        <PathSelector items={items} value={path} onChange={setChosenPath} />
+      )}
     </ListScreen>
   );
 }

@@ -3,18 +3,18 @@ import { Dialog } from '../../components/Dialog';
 
 const ENGLISH_PROPS = { accessibilityLanguage: 'en', lang: 'en' };
 
-/** The copyright lines and the English licence `text` of a notice. `isolate` keeps them left to right. */
-export function LicenceDialog({ notice, text, isolate, onClose }) {
+/** The copyright lines and the English licence `text` of a notice. `isolateText` keeps them left to right. */
+export function LicenceDialog({ notice, text, isolateText, onClose }) {
   return (
-    <Dialog title={isolate(notice.name)} onClose={onClose}>
+    <Dialog title={isolateText(notice.name)} onClose={onClose}>
       {notice.copyright.map((line, index) => (
         <AppText key={index} variant="label" {...ENGLISH_PROPS}>
-          {isolate(line)}
+          {isolateText(line)}
         </AppText>
       ))}
       {text.split('\n').map((paragraph, index) => (
         <AppText key={index} variant="caption" color="secondary" {...ENGLISH_PROPS}>
-          {isolate(paragraph)}
+          {isolateText(paragraph)}
         </AppText>
       ))}
     </Dialog>

@@ -15,7 +15,7 @@ export function LicencesScreen() {
   const { t } = useTranslation();
   const { isRightToLeft } = useLocale();
   const [openNotice, setOpenNotice] = useState(null);
-  const isolate = (text) => (isRightToLeft ? isolateLeftToRight(text) : text);
+  const isolateText = (text) => (isRightToLeft ? isolateLeftToRight(text) : text);
   const items = flattenSections(
     SECTION_IDS.map((id) => ({
       id,
@@ -26,8 +26,8 @@ export function LicencesScreen() {
 
   const renderRow = (notice) => (
     <ListRow
-      title={isolate(notice.name)}
-      subtitle={isolate(notice.licence)}
+      title={isolateText(notice.name)}
+      subtitle={isolateText(notice.licence)}
       onPress={() => setOpenNotice(notice)}
     />
   );
@@ -36,7 +36,7 @@ export function LicencesScreen() {
     <LicenceDialog
       notice={openNotice}
       text={licences.texts[openNotice.textIndex]}
-      isolate={isolate}
+      isolateText={isolateText}
       onClose={() => setOpenNotice(null)}
     />
   );

@@ -5,7 +5,7 @@ import { getCurrentMilestones } from '../../domain/milestoneSchedule';
 import { useToday } from '../../store/clockStore';
 import { useScheduledMilestones } from '../../store/planStore';
 
-export function MilestoneCards() {
+export function CurrentMilestones() {
   const { t } = useTranslation();
   const milestones = getCurrentMilestones(useScheduledMilestones(), useToday());
 
