@@ -7,7 +7,7 @@ import { Screen } from '../Screen';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 /** The screen of a `useForm` form. It has the save button and asks before changes are discarded. */
-export function FormScreen({ form, saveLabel, children, ...screenProps }) {
+export function FormScreen({ form, children, ...screenProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -20,7 +20,7 @@ export function FormScreen({ form, saveLabel, children, ...screenProps }) {
 
   return (
     <Screen
-      footer={<Button label={saveLabel ?? t('common.save')} onPress={form.submit} />}
+      footer={<Button label={t('common.save')} onPress={form.submit} />}
       scrollRef={scrollRef}
       {...screenProps}
     >
