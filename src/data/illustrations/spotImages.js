@@ -10,7 +10,6 @@ export const SPOT_IMAGES = {
   error: require('../../../assets/images/spots/error.webp'),
   food: require('../../../assets/images/spots/food.webp'),
   glossary: require('../../../assets/images/spots/glossary.webp'),
-  help: require('../../../assets/images/spots/help.webp'),
   microphoneOff: require('../../../assets/images/spots/microphone-off.webp'),
   movements: require('../../../assets/images/spots/movements.webp'),
   mutterpass: require('../../../assets/images/spots/mutterpass.webp'),
