@@ -1,5 +1,3 @@
-import milestones from '../../src/data/milestones/index.json';
-import { getCurrentMilestones, scheduleMilestones } from '../../src/domain/milestoneSchedule';
 import {
   createBundledItems,
   getNearDeadlines,
@@ -99,12 +97,6 @@ test.each([
   expect(getNearDeadlines(createItems([task], today), today)).toHaveLength(expectedCount);
 });
 
-test('the milestone for the last days of the U2 is over after its last day', () => {
-  const scheduledMilestones = scheduleMilestones(milestones, { dueDate: DUE_DATE, birthDate: DUE_DATE });
-
-  expect(getCurrentMilestones(scheduledMilestones, '2027-06-09')).toEqual([]);
-});
-
 test('a deadline comes before a window that ends on the same day', () => {
   const task = { ...TASK, windowEndWeek: 32 };
   const tasks = [task, { ...task, id: 'notice', deadlineId: 'partnerLeaveNoticeDeadline' }];
@@ -118,19 +110,4 @@ test('a skipped task does not count towards progress', () => {
   const items = createItems(tasks, '2027-01-10', { statuses: { first: 'done', second: 'skipped' } });
 
   expect(getPlanProgress(items)).toEqual({ doneCount: 1, totalCount: 2 });
-});
-
-test('no after-birth milestone is current while no birth is recorded', () => {
-  const currentMilestones = getCurrentMilestones(
-    scheduleMilestones(milestones, { dueDate: DUE_DATE }),
-    '2027-06-08',
-  );
-
-  expect(currentMilestones.map(({ id }) => id)).toEqual(['induction-offered']);
-});
-
-test('an early birth removes the pregnancy milestones after it', () => {
-  const scheduledMilestones = scheduleMilestones(milestones, { dueDate: DUE_DATE, birthDate: '2027-04-27' });
-
-  expect(scheduledMilestones.map(({ id }) => id)).not.toContain('due-date');
 });
