@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { listAppointments } from '../../src/database/appointmentRepository';
 import { advanceTime, launchApp } from '../support/launchApp';
+import { blockWrites } from '../support/testDatabase';
 import { enterText, openTab, pickDate, press, pressDate } from '../support/userActions';
 
 async function openNewAppointmentForm() {
@@ -129,7 +130,7 @@ test('a failed write shows a message and keeps the form values', async () => {
   const { database } = await openNewAppointmentForm();
   await enterText('Title', 'Glucose test');
   await pickDate('Date', '2027-01-11');
-  database.execute('PRAGMA query_only = ON');
+  blockWrites({ database });
 
   await press('Save');
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { saveBookmark } from '../../src/database/bookmarkRepository';
 import { createPhone, startApp } from '../support/launchApp';
 import { launchLearn } from '../support/learnActions';
-import { openTab, press } from '../support/userActions';
+import { openFromMe } from '../support/meActions';
+import { press } from '../support/userActions';
 
 const TARGETS = [
   ['article', 'who-does-what'],
@@ -10,12 +11,7 @@ const TARGETS = [
   ['term', 'hebamme'],
   ['week', '20'],
 ];
-const TITLES_NEWEST_FIRST = ['Week 20: Halfway there', 'die Hebamme', 'Find a midwife', 'Who does what'];
-
-async function openBookmarks() {
-  await openTab('Me');
-  await press('Bookmarks');
-}
+const TITLES = ['Week 20: Halfway there', 'die Hebamme', 'Find a midwife', 'Who does what'];
 
 async function launchWithBookmarks(targets, scenario = 'typical') {
   const phone = await createPhone({ scenario });
@@ -24,15 +20,15 @@ async function launchWithBookmarks(targets, scenario = 'typical') {
     saveBookmark(phone.database, { id: `bookmark-${index}`, targetType, targetId, createdAt });
   });
   await startApp(phone);
-  await openBookmarks();
+  await openFromMe('Bookmarks');
 }
 
-const getListedTitles = () => TITLES_NEWEST_FIRST.filter((title) => screen.queryByText(title));
+const getListedTitles = () => TITLES.filter((title) => screen.queryByText(title));
 
 test('a bookmarked article is listed after a restart and opens', async () => {
   const phone = await launchLearn(['Care explained', 'Who does what', 'Add bookmark']);
   await phone.restart();
-  await openBookmarks();
+  await openFromMe('Bookmarks');
 
   await press('Who does what');
 
@@ -62,7 +58,7 @@ test('a removal can be undone', async () => {
 
   await press('Undo');
 
-  expect(getListedTitles()).toEqual(TITLES_NEWEST_FIRST);
+  expect(getListedTitles()).toEqual(TITLES);
 });
 
 test('unknown targets are ignored', async () => {

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getActiveSession, listMovementSessions } from '../../src/database/movementRepository';
 import { advanceTime } from '../support/launchApp';
-import { blockWrites, launchAtMeEntry, openFromMe } from '../support/meActions';
+import { launchAtMeEntry, openFromMe } from '../support/meActions';
+import { blockWrites } from '../support/testDatabase';
 import { changeAppState, press } from '../support/userActions';
 
 const MINUTE_MS = 60_000;

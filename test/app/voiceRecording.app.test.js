@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { listRecordings } from '../../src/database/recordingRepository';
 import { advanceTime } from '../support/launchApp';
-import { blockWrites, launchAtMeEntry, openFromMe, recordFor } from '../support/meActions';
+import { launchAtMeEntry, openFromMe, recordFor } from '../support/meActions';
+import { blockWrites } from '../support/testDatabase';
 import { changeAppState, enterText, press } from '../support/userActions';
 
 const DEFAULT_NAME = 'Recording of 10 Jan, 09:00';

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { seedManyWeights } from '../../dev/scenarios/logSamples';
 import { listWeightEntries } from '../../src/database/weightRepository';
 import { advanceTime, createPhone, startApp } from '../support/launchApp';
-import { blockWrites, launchAtMeEntry, openFromMe } from '../support/meActions';
-import { nodeRandom } from '../support/testDatabase';
+import { launchAtMeEntry, openFromMe } from '../support/meActions';
+import { blockWrites, nodeRandom } from '../support/testDatabase';
 import { enterText, pickDate, press } from '../support/userActions';
 
 const getChart = () => screen.getByLabelText(/^Weight chart/);

@@ -19,8 +19,3 @@ export async function recordFor(durationSec, buttonLabel = 'Record') {
   await press(buttonLabel);
   await advanceTime(durationSec * 1000);
 }
-
-/** Makes every later write fail, as on a full disk. */
-export function blockWrites({ database }) {
-  database.execute('PRAGMA query_only = ON');
-}

@@ -21,3 +21,8 @@ export async function createTestDatabase() {
   initializeDatabase(database, nodeRandom);
   return database;
 }
+
+/** Makes every later write fail, as on a full disk. */
+export function blockWrites({ database }) {
+  database.execute('PRAGMA query_only = ON');
+}
