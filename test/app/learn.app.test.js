@@ -137,6 +137,14 @@ describe('search', () => {
     expect(screen.getByText('Mark as done')).toBeOnTheScreen();
   });
 
+  test('a week is found by its headline', async () => {
+    await launchLearn([SEARCH_LABEL]);
+
+    await enterQuery('halfway');
+
+    expect(screen.getByText('Week 20: Halfway there')).toBeOnTheScreen();
+  });
+
   test('a query without results is quoted as typed', async () => {
     await launchLearn([SEARCH_LABEL]);
 

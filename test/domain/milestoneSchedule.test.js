@@ -3,10 +3,15 @@ import { getCurrentMilestones, scheduleMilestones } from '../../src/domain/miles
 
 const DUE_DATE = '2027-05-30';
 
-test('the milestone for the last days of the U2 is over after its last day', () => {
+test.each([
+  ['2027-06-08', true],
+  ['2027-06-09', false],
+])('on %s the milestone for a U2 window that ends on 8 June is current: %s', (today, isExpectedCurrent) => {
   const scheduledMilestones = scheduleMilestones(milestones, { dueDate: DUE_DATE, birthDate: DUE_DATE });
 
-  expect(getCurrentMilestones(scheduledMilestones, '2027-06-09')).toEqual([]);
+  const currentIds = getCurrentMilestones(scheduledMilestones, today).map(({ id }) => id);
+
+  expect(currentIds.includes('u2-window-ends')).toBe(isExpectedCurrent);
 });
 
 test('no after-birth milestone is current while no birth is recorded', () => {
