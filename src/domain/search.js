@@ -48,7 +48,7 @@ function parseQuery(query) {
   const phrase = foldSearchText(query);
   const words = removeArabicArticles(phrase).split(' ');
   // Chinese and Japanese have no spaces and Arabic attaches prefixes, so their words match anywhere.
-  const prependWordBoundary = (word) => (LATIN_WORD.matchesEntry(word) ? ` ${word}` : word);
+  const prependWordBoundary = (word) => (LATIN_WORD.test(word) ? ` ${word}` : word);
   return {
     phrase,
     unspacedPhrase: phrase.replace(/ /g, ''),
@@ -93,7 +93,7 @@ export function searchIndex(index, query) {
   if (parsedQuery.phrase === '') return [];
 
   const results = rankEntries(index, parsedQuery);
-  if (results.length > 0 || !UNSPACED_IDEOGRAPHS.matchesEntry(parsedQuery.phrase)) return results;
+  if (results.length > 0 || !UNSPACED_IDEOGRAPHS.test(parsedQuery.phrase)) return results;
   // The query may be several words. Hermes has no word segmenter, so each ideograph counts as one.
   return rankEntries(index, parseQuery([...parsedQuery.phrase].join(' ')));
 }
