@@ -65,11 +65,16 @@ export function createPreviewServices(options) {
   }
   updateDocumentLanguage();
 
+  // Like expo-sqlite, a second call returns the open connection.
+  let database;
+
   async function openDatabase() {
     if (hasFault('databaseUnreadable')) throw new Error('Simulated fault: databaseUnreadable');
     const seedDatabase =
-      scenario && ((database) => seedScenario(scenario, { database, random, now: clock.getNow() }));
-    return openPreviewDatabase({ storage, seedDatabase, isReadOnly: hasFault('writeFailure') });
+      scenario &&
+      ((newDatabase) => seedScenario(scenario, { database: newDatabase, random, now: clock.getNow() }));
+    database ??= await openPreviewDatabase({ storage, seedDatabase, isReadOnly: hasFault('writeFailure') });
+    return database;
   }
 
   return {
