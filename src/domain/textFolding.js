@@ -3,6 +3,7 @@ const INVISIBLE_MARKS = /[\u200b-\u200f\u2066-\u2069]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const ARABIC_ARTICLE_PREFIXES = /(^| )[\u0648\u0641]?(?:[\u0628\u0643]?\u0627|\u0644)\u0644(?=\S{2})/g;
 const WORD_SEPARATORS = /[\s!-/:-@[-`{-~«»\u060c\u061b\u061f\u2010-\u2027\u3001-\u3002\u3008-\u3011\u30fb]+/g;
 
 /** Letters without a Unicode decomposition that people type in another form. */
@@ -61,4 +62,12 @@ export function expandUmlauts(text) {
 /** Removes the Arabic definite article from each word of `foldedText` that has at least three more letters. */
 export function removeArabicArticles(foldedText) {
   return foldedText.replace(/(^| )\u0627\u0644(?=\S{3})/g, '$1');
+}
+
+/**
+ * Removes the Arabic definite article and the clitics before it (wa, fa, bi, ka, li) from each word of `foldedText`
+ * that has at least two more letters. After li, the article is written without its alef.
+ */
+export function removeArabicPrefixes(foldedText) {
+  return foldedText.replace(ARABIC_ARTICLE_PREFIXES, '$1');
 }

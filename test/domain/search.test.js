@@ -1,6 +1,6 @@
 import { getSearchIndex } from '../../src/data/searchIndexes';
 import { CONTENT_TYPES } from '../../src/domain/contentTypes';
-import { searchIndex } from '../../src/domain/search';
+import { createSearchIndex, searchIndex } from '../../src/domain/search';
 import { createI18n } from '../../src/i18n/createI18n';
 
 function findIds(query, language = 'en') {
@@ -51,6 +51,54 @@ test.each(['こーひー', 'ｺｰﾋｰ'])('"%s" finds what the katakana spelli
 
   expect(expectedIds).toContain('food/coffee');
   expect(findIds(query, 'ja')).toEqual(expectedIds);
+});
+
+describe('an Arabic word', () => {
+  function findNames(query, names) {
+    const index = createSearchIndex(names.map((id) => ({ type: 'term', record: { id }, names: [id] })));
+    return searchIndex(index, query).map(({ record }) => record.id);
+  }
+
+  test.each([
+    'الطبيب',
+    'والطبيب',
+    'بالطبيب',
+    'فالطبيب',
+    'كالطبيب',
+    'للطبيب',
+    'وطبيب',
+    'بطبيب',
+    'لطبيبك',
+    'كطبيب',
+  ])('is found after the clitics of "%s"', (name) => {
+    expect(findNames('طبيب', [name])).toEqual([name]);
+  });
+
+  test('of two letters is found after the article and not inside other words', () => {
+    expect(findNames('دم', ['قدم', 'عندما', 'خدمة', 'كدمة', 'الدم', 'بالدم'])).toEqual(['الدم', 'بالدم']);
+  });
+
+  test('of four letters is not found inside other words', () => {
+    expect(findNames('قابلة', ['مقابلة', 'القابلة'])).toEqual(['القابلة']);
+  });
+
+  test('after a letter that may be a clitic comes last', () => {
+    expect(findNames('داية', ['بداية', 'زيارة الداية'])).toEqual(['زيارة الداية', 'بداية']);
+  });
+
+  test('is not found in a word that takes the article itself', () => {
+    expect(findIds('داية', 'ar')).toEqual(['term/hebamme']);
+  });
+
+  test('for pain is not taken for the article', () => {
+    expect(findNames('ألم', ['المستشفى', 'والمولود', 'تخفيف الألم', 'ألم'])).toEqual(['ألم', 'تخفيف الألم']);
+  });
+
+  test('is found by every prefix of its spelling with the article', () => {
+    const prefixes = [...'الطبيب'].map((_, index) => 'الطبيب'.slice(0, index + 1));
+
+    expect(prefixes.filter((prefix) => findNames(prefix, ['الطبيب']).length === 0)).toEqual([]);
+  });
 });
 
 test('a Japanese term is found by its hiragana reading', () => {
