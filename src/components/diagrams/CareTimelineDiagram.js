@@ -20,7 +20,9 @@ const getPosition = (week) => (week - TICK_WEEKS[0]) / (TICK_WEEKS[1] - TICK_WEE
 function TaskWindowRow({ id, tone, taskIds, isOpenEnded }) {
   const { t } = useTranslation();
   const tasks = useRecordsById('tasks', taskIds);
-  const ranges = tasks.map((task) => `${task.windowStartWeek}–${task.windowEndWeek}`);
+  const ranges = tasks.map((task) =>
+    t('common.numberRange', { start: task.windowStartWeek, end: task.windowEndWeek }),
+  );
   const caption = isOpenEnded
     ? t('learn.diagrams.careTimeline.fromWeek', { week: tasks[0].windowStartWeek })
     : t('learn.diagrams.careTimeline.weeks', { ranges: ranges.join(t('common.listSeparator')) });
