@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { getReadableResources } from '../../domain/resources';
+import { useLocale } from '../../i18n/LocaleProvider';
 import { useRecordsById } from '../../store/contentHooks';
 import { useOpenLink } from '../../store/linkStore';
 import { ListRow } from '../ListRow';
@@ -25,7 +27,8 @@ export function LinkRow({ resource }) {
 
 export function LinkSection({ linkIds }) {
   const { t } = useTranslation();
-  const resources = useRecordsById('resources', linkIds);
+  const { language } = useLocale();
+  const resources = getReadableResources(useRecordsById('resources', linkIds), language);
 
   return (
     <RowSection title={t('common.officialLinks')}>

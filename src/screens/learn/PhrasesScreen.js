@@ -4,6 +4,7 @@ import { Phrase } from '../../components/content/Phrase';
 import { ListScreen } from '../../components/ListScreen';
 import { getSectionItemType, SectionListItem } from '../../components/SectionListItem';
 import { SPACING } from '../../constants/theme';
+import { useRecords } from '../../store/contentHooks';
 import { GroupFilter } from './GroupFilter';
 import { SectionIntro } from './SectionIntro';
 import { useRecordGroups } from './useRecordGroups';
@@ -18,7 +19,7 @@ const renderPhrase = ({ id, german, translation }) => (
 export function PhrasesScreen() {
   const { t } = useTranslation();
   const { items, filterProps } = useRecordGroups({
-    collection: 'phrases',
+    records: useRecords('phrases'),
     field: 'situation',
     titleKeyPrefix: 'learn.phrases.situations',
   });

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { flattenSections } from '../../components/SectionListItem';
-import { useRecords } from '../../store/contentHooks';
 
 /**
- * Groups the records of `collection` by `field`, in the order of the content. A group's title is the string
+ * Groups `records` by `field`, in the order of the content. A group's title is the string
  * `<titleKeyPrefix>.<value>`. Returns the `items` of the selected groups and the `filterProps` for `GroupFilter`.
  */
-export function useRecordGroups({ collection, field, titleKeyPrefix }) {
+export function useRecordGroups({ records, field, titleKeyPrefix }) {
   const { t } = useTranslation();
-  const records = useRecords(collection);
   const [selectedId, setSelectedId] = useState(null);
 
   const groups = [...new Set(records.map((record) => record[field]))].map((id) => ({

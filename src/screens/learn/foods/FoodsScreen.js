@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { getSectionItemType, SectionListItem } from '../../../components/SectionListItem';
 import { useSearch } from '../../../store/useSearch';
+import { useRecords } from '../../../store/contentHooks';
 import { GroupFilter } from '../GroupFilter';
 import { flattenResults } from '../search/flattenResults';
 import { NoResults } from '../search/NoResults';
@@ -21,7 +22,7 @@ export function FoodsScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const results = useSearch(query, 'food');
   const { items, filterProps } = useRecordGroups({
-    collection: 'foods',
+    records: useRecords('foods'),
     field: 'category',
     titleKeyPrefix: 'learn.foods.categories',
   });
