@@ -89,6 +89,11 @@ export const CORE_SCREENS = [
     open: runSteps(openPartnerNotice, pressKeys('common.phrase.showFullScreen', 'common.phrase.listen')),
   },
   { name: 'key-dates', options: TYPICAL, open: pressKeys('plan.keyDates.subtitle') },
+  {
+    name: 'key-dates-past',
+    options: { scenario: 'week30' },
+    open: pressKeys('plan.keyDates.subtitle', 'plan.keyDates.past'),
+  },
   { name: 'key-dates-born', options: { scenario: 'born' }, open: pressKeys('plan.keyDates.subtitle') },
   {
     name: 'review',

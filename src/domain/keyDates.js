@@ -35,3 +35,9 @@ export function getKeyDates(planItems, { birthDate }) {
     }))
     .sort((first, second) => first.window.endDate.localeCompare(second.window.endDate));
 }
+
+/** Splits `keyDates` at `today`. A provisional date is never past, because it moves with the birth. */
+export function splitKeyDates(keyDates, today) {
+  const isPast = ({ window }) => window.endDate < today && !window.isProvisional;
+  return { pastDates: keyDates.filter(isPast), comingDates: keyDates.filter((keyDate) => !isPast(keyDate)) };
+}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { DisclaimerFootnote } from '../../components/content/DisclaimerFootnote';
 import { DateTile } from '../../components/DateTile';
@@ -11,7 +10,7 @@ import { getKeyDates } from '../../domain/keyDates';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { usePlanItems } from '../../store/planStore';
 import { useProfile } from '../../store/profileStore';
-import { KeyDateEntry } from './KeyDateEntry';
+import { KeyDateTimeline } from './KeyDateTimeline';
 
 export function KeyDatesScreen({ navigation }) {
   const { t } = useTranslation();
@@ -39,16 +38,7 @@ export function KeyDatesScreen({ navigation }) {
           onPress={() => navigation.navigate(profile.birthDate ? 'Birth' : 'DueDateSettings')}
         />
       </Card>
-      <View>
-        {keyDates.map((keyDate, index) => (
-          <KeyDateEntry
-            key={keyDate.id}
-            keyDate={keyDate}
-            isFirst={index === 0}
-            isLast={index === keyDates.length - 1}
-          />
-        ))}
-      </View>
+      <KeyDateTimeline keyDates={keyDates} />
       <Footnote>{t('plan.keyDates.note')}</Footnote>
       <DisclaimerFootnote />
     </Screen>
