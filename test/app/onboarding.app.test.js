@@ -66,6 +66,15 @@ test('a partner can skip the date and is then asked for it on Home', async () =>
   expect(screen.getByText('Set the due date')).toBeOnTheScreen();
 });
 
+test('a partner without a date is offered the sync before the date form', async () => {
+  await launchApp({ scenario: 'noDate' });
+
+  const [firstAction, secondAction] = screen.getAllByText(/partner's phone|Set the due date/);
+
+  expect(firstAction).toHaveTextContent("Get it from your partner's phone");
+  expect(secondAction).toHaveTextContent('Set the due date');
+});
+
 test('a mother who skipped the date returns to the date step', async () => {
   await launchAtDateStep();
   await press("I'm the partner, we'll sync the date");

@@ -5,11 +5,19 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 
-/** Asks for the due date. A partner can also take it from the first sync. */
+/** Asks for the due date. For a partner, the main action is to take it from the mother's phone. */
 export function NoDateCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useProfile();
+  const isPartner = useProfile().role === 'partner';
+  const openDueDateSettings = () => navigation.navigate('DueDateSettings');
+  const mainActionProps = isPartner
+    ? {
+        actionLabel: t('home.noDate.sync'),
+        actionIcon: 'cellphone-link',
+        onAction: () => navigation.navigate('Sync'),
+      }
+    : { actionLabel: t('home.noDate.action'), onAction: openDueDateSettings };
 
   return (
     <Card hasPadding={false}>
@@ -17,17 +25,9 @@ export function NoDateCard() {
         spot="nest"
         title={t('home.noDate.title')}
         message={t('home.noDate.message')}
-        actionLabel={t('home.noDate.action')}
-        onAction={() => navigation.navigate('DueDateSettings')}
+        {...mainActionProps}
       >
-        {role === 'partner' && (
-          <Button
-            variant="text"
-            icon="cellphone-link"
-            label={t('home.noDate.sync')}
-            onPress={() => navigation.navigate('Sync')}
-          />
-        )}
+        {isPartner && <Button variant="text" label={t('home.noDate.action')} onPress={openDueDateSettings} />}
       </EmptyState>
     </Card>
   );
