@@ -8,14 +8,13 @@ import { RichText } from './RichText';
 export function Table({ columns, rows, tone }) {
   const isSingleColumn = useIsSingleColumn();
   const rowStyle = [styles.row, isSingleColumn && styles.stackedRow];
-  const getCellStyle = (columnIndex) =>
-    !isSingleColumn && (columnIndex === 0 ? styles.firstCell : styles.cell);
+  const cellStyle = !isSingleColumn && styles.cell;
 
   return (
     <View role="table" style={styles.table}>
       <View role="row" style={[rowStyle, { backgroundColor: TONES[tone].tint }]}>
         {columns.map((column, columnIndex) => (
-          <View key={columnIndex} role="columnheader" style={getCellStyle(columnIndex)}>
+          <View key={columnIndex} role="columnheader" style={cellStyle}>
             <AppText variant="caption" weight="medium" color={tone}>
               {column}
             </AppText>
@@ -25,7 +24,7 @@ export function Table({ columns, rows, tone }) {
       {rows.map((cells, rowIndex) => (
         <View key={rowIndex} role="row" style={[rowStyle, styles.bodyRow]}>
           {cells.map((cell, columnIndex) => (
-            <View key={columnIndex} role="cell" style={getCellStyle(columnIndex)}>
+            <View key={columnIndex} role="cell" style={cellStyle}>
               <RichText markup={cell} variant="small" weight={columnIndex === 0 ? 'medium' : 'regular'} />
             </View>
           ))}
@@ -40,6 +39,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.md, paddingVertical: 10 },
   stackedRow: { flexDirection: 'column', gap: SPACING.xs },
   bodyRow: { borderTopWidth: 1, borderColor: COLORS.divider },
-  firstCell: { flex: 4 },
-  cell: { flex: 5 },
+  cell: { flex: 1 },
 });
