@@ -9,21 +9,20 @@ import { TextList } from '../../components/content/TextList';
 import { IconTile } from '../../components/IconTile';
 import { useLargeTextItemStyle } from '../../components/windowLayout';
 import { COLORS, SPACING } from '../../constants/theme';
-import { useServices } from '../../context/ServicesContext';
 import { useLocale } from '../../i18n/LocaleProvider';
-import { useShowToast } from '../../store/overlayStore';
+import { useCallPhoneNumber } from './useCallPhoneNumber';
 
 function CallButton({ phoneNumber, ...buttonProps }) {
   const { t } = useTranslation();
-  const { linkOpener } = useServices();
-  const showToast = useShowToast();
-  const callNumber = () =>
-    linkOpener
-      .callPhoneNumber(phoneNumber)
-      .catch(() => showToast({ message: t('home.help.callFailed', { phoneNumber }) }));
+  const callPhoneNumber = useCallPhoneNumber();
 
   return (
-    <Button icon="phone" label={t('home.help.call', { phoneNumber })} onPress={callNumber} {...buttonProps} />
+    <Button
+      icon="phone"
+      label={t('home.help.call', { phoneNumber })}
+      onPress={() => callPhoneNumber(phoneNumber)}
+      {...buttonProps}
+    />
   );
 }
 
