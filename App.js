@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ICON_FONT_ASSETS } from './src/components/Icon';
+import { useHasShortLines } from './src/components/windowLayout';
 import { FONT_ASSETS } from './src/constants/fonts';
 import { ServicesContext } from './src/context/ServicesContext';
 import { LocaleProvider, useLocale } from './src/i18n/LocaleProvider';
@@ -34,7 +35,7 @@ function AppContent({ session }) {
 
 function LocalizedApp({ session }) {
   return (
-    <LocaleProvider language={usePreference('language')}>
+    <LocaleProvider language={usePreference('language')} isHyphenated={useHasShortLines()}>
       <AppContent session={session} />
     </LocaleProvider>
   );

@@ -4,13 +4,13 @@ import { createFormats } from '../../src/i18n/formats';
 
 const DEFAULT_NOW = '2027-01-10T09:00';
 const SETTLING_TIME_MS = 400;
-const DIRECTION_MARKS = '[\\u200f\\u2066-\\u2069]*';
+const INVISIBLE_MARKS = '[\\u00ad\\u200f\\u2066-\\u2069]*';
 
-/** Returns a pattern for `text` that ignores the direction marks of Arabic and the kind of space. */
+/** Returns a pattern for `text` that ignores soft hyphens, the direction marks of Arabic and the kind of space. */
 export function createTextPattern(text) {
   const escapeCharacter = (character) =>
     /\s/.test(character) ? '\\s' : character.replace(/[.*+?^${}()|[\]\\/]/, '\\$&');
-  return new RegExp([...text].map(escapeCharacter).join(DIRECTION_MARKS));
+  return new RegExp([...text].map(escapeCharacter).join(INVISIBLE_MARKS));
 }
 
 /** Opens the preview and returns helpers that find controls by their visible text in `language`. */

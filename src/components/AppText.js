@@ -6,17 +6,24 @@ import {
   isolateLeftToRight,
   RIGHT_TO_LEFT_PARAGRAPH_START,
 } from '../i18n/bidi';
+import { hasSoftHyphen, insertSoftHyphens } from '../i18n/hyphenation';
 import { useLocale } from '../i18n/LocaleProvider';
 import { getTextStyle } from './textStyles';
 
 const GERMAN_PROPS = { accessibilityLanguage: 'de', lang: 'de' };
+/** Android ignores soft hyphens while a paragraph's hyphenation is off, which is React Native's default. */
+const HYPHENATION_PROPS = { android_hyphenationFrequency: 'normal' };
 
 const IsNestedContext = createContext(false);
 
+function mapStrings(children, transformText) {
+  if (typeof children === 'string') return transformText(children);
+  return Children.map(children, (child) => (typeof child === 'string' ? transformText(child) : child));
+}
+
 function isolateChildren(children, isGerman) {
   const isLeftToRight = isGerman || (typeof children === 'string' && isLatinText(children));
-  const isolateText = isLeftToRight ? isolateLeftToRight : isolateDigitGroups;
-  return Children.map(children, (child) => (typeof child === 'string' ? isolateText(child) : child));
+  return mapStrings(children, isLeftToRight ? isolateLeftToRight : isolateDigitGroups);
 }
 
 /**
@@ -27,12 +34,16 @@ function isolateChildren(children, isGerman) {
 export function AppText({ variant, weight, color, isCentered, isGerman, style, children, ...textProps }) {
   const locale = useLocale();
   const isNested = useContext(IsNestedContext);
-  const content = locale.isRightToLeft ? isolateChildren(children, isGerman) : children;
+  const text = locale.isHyphenated ? mapStrings(children, insertSoftHyphens) : children;
+  const content = locale.isRightToLeft ? isolateChildren(text, isGerman) : text;
+  // A nested span adds its own soft hyphens, but only its paragraph can enable them.
+  const needsHyphenation = locale.isHyphenated && (typeof text !== 'string' || hasSoftHyphen(text));
 
   return (
     <Text
       style={[getTextStyle({ variant, weight, color, isCentered, isNested }, locale), style]}
       {...(isGerman && GERMAN_PROPS)}
+      {...(needsHyphenation && HYPHENATION_PROPS)}
       {...textProps}
     >
       {locale.isRightToLeft && !isNested && RIGHT_TO_LEFT_PARAGRAPH_START}

@@ -22,6 +22,11 @@ export function useLargeTextItemStyle() {
   return useHasLargeText() ? styles.fullWidth : null;
 }
 
+/** Returns whether a long German word may exceed a line: in a narrow window or with enlarged text. */
+export function useHasShortLines() {
+  return useWindowDimensions().width / useFontScale() < MIN_REGULAR_WIDTH;
+}
+
 export function useIsNarrowWindow() {
   return useWindowDimensions().width < MIN_REGULAR_WIDTH;
 }

@@ -6,7 +6,8 @@ import { createFormats } from './formats';
 
 const LocaleContext = createContext(null);
 
-export function LocaleProvider({ language, children }) {
+/** `isHyphenated` makes `AppText` add soft hyphens to long German words. */
+export function LocaleProvider({ language, isHyphenated = false, children }) {
   const i18n = useMemo(() => createI18n(language), [language]);
   const locale = useMemo(() => {
     const isRightToLeft = isRightToLeftLanguage(language);
@@ -15,9 +16,10 @@ export function LocaleProvider({ language, children }) {
       script: LANGUAGES[language].script,
       isRightToLeft,
       direction: isRightToLeft ? 'rtl' : 'ltr',
+      isHyphenated,
       ...createFormats(language),
     };
-  }, [language]);
+  }, [language, isHyphenated]);
 
   return (
     <I18nextProvider i18n={i18n}>
@@ -26,7 +28,7 @@ export function LocaleProvider({ language, children }) {
   );
 }
 
-/** Returns `{ language, script, isRightToLeft, direction, formatDate, formatNumber, formatEuros }`. */
+/** Returns `{ language, script, isRightToLeft, direction, isHyphenated, formatDate, formatNumber, formatEuros }`. */
 export function useLocale() {
   return useContext(LocaleContext);
 }

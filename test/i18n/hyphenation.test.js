@@ -1,0 +1,27 @@
+import { getRecords } from '../../src/data/content';
+import { insertSoftHyphens } from '../../src/i18n/hyphenation';
+
+const MAX_TERM_PART_LENGTH = 15;
+
+const showSoftHyphens = (text) => insertSoftHyphens(text).replaceAll('\u00ad', '|');
+
+test.each([
+  'Mutter|schafts|geld',
+  'Schwanger|schafts|beratungs|stelle',
+  'Vater|schafts|anerkennung',
+  'Apply at the Ausländer|behörde.',
+  'Hebamme und Elternzeit',
+  'international organisations',
+  'Téléconsultation au laboratoire',
+  'Schleimpfropf',
+])('the soft hyphens are at the bars of "%s"', (expectedText) => {
+  expect(showSoftHyphens(expectedText.replaceAll('|', ''))).toBe(expectedText);
+});
+
+test(`no glossary term has more than ${MAX_TERM_PART_LENGTH} letters without a break`, () => {
+  const parts = getRecords('glossary', 'de').flatMap(({ germanTerm }) =>
+    showSoftHyphens(germanTerm).split(/[| -]/),
+  );
+
+  expect(parts.filter((part) => part.length > MAX_TERM_PART_LENGTH)).toEqual([]);
+});
