@@ -63,6 +63,7 @@ const phoneRules = {
       ['Map', 'groupBy'],
       [undefined, 'toSorted'],
     ].map(([object, property]) => ({ object, property, message: missingInHermes(property) })),
+    { property: 'localeCompare', message: 'localeCompare loads a collator, which slows the start.' },
   ],
   'no-restricted-syntax': [
     'error',

@@ -3,14 +3,19 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
+import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 
 export const DAYS_PER_WEEK = 7;
 
+/** Returns the local midnight that starts `date`. */
+export function toLocalMidnight(date) {
+  return new Date(`${date}T00:00:00`);
+}
+
 /** Returns the local date of a `Date` or an ISO instant. */
 export function toDateString(instant) {
-  return lightFormat(new Date(instant), 'yyyy-MM-dd');
+  return formatISO(instant, { representation: 'date' });
 }
 
 /** Returns the local `HH:mm` time of a `Date` or an ISO instant. */
@@ -24,12 +29,12 @@ export function toInstant(date, time) {
 }
 
 export function addDaysToDate(date, dayCount) {
-  return toDateString(addDays(parseISO(date), dayCount));
+  return toDateString(addDays(toLocalMidnight(date), dayCount));
 }
 
 /** Keeps the day number, or returns the month's last day if that number does not exist. */
 export function addMonthsToDate(date, monthCount) {
-  return toDateString(addMonths(parseISO(date), monthCount));
+  return toDateString(addMonths(toLocalMidnight(date), monthCount));
 }
 
 export function getFirstDateOfMonth(date) {
@@ -37,12 +42,18 @@ export function getFirstDateOfMonth(date) {
 }
 
 export function getLastDateOfMonth(date) {
-  return toDateString(endOfMonth(parseISO(date)));
+  return toDateString(endOfMonth(toLocalMidnight(date)));
 }
 
 /** Returns `endDate - startDate` in calendar days. */
 export function countDaysBetween(startDate, endDate) {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  return differenceInCalendarDays(toLocalMidnight(endDate), toLocalMidnight(startDate));
+}
+
+/** Orders dates, or keys that start with one, for `sort`. `localeCompare` would load a collator. */
+export function compareDates(firstDate, secondDate) {
+  if (firstDate === secondDate) return 0;
+  return firstDate < secondDate ? -1 : 1;
 }
 
 export function getEarlierDate(firstDate, secondDate) {

@@ -1,3 +1,5 @@
+import { compareDates } from './calendarDate';
+
 /** The tasks on the "Your dates" timeline. An `isSingleDay` entry shows only the last day of the task's window. */
 const KEY_DATE_TASKS = [
   { id: 'firstUltrasound', taskId: 'first-ultrasound' },
@@ -33,7 +35,7 @@ export function getKeyDates(planItems, { birthDate }) {
       item,
       window: isSingleDay ? { ...item.window, startDate: item.window.endDate } : item.window,
     }))
-    .sort((first, second) => first.window.endDate.localeCompare(second.window.endDate));
+    .sort((first, second) => compareDates(first.window.endDate, second.window.endDate));
 }
 
 /** Splits `keyDates` at `today`. A provisional date is never past, because it moves with the birth. */

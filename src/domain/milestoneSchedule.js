@@ -1,4 +1,4 @@
-import { addDaysToDate, DAYS_PER_WEEK } from './calendarDate';
+import { addDaysToDate, compareDates, DAYS_PER_WEEK } from './calendarDate';
 import { getGestationalAgeOnDate, getWeekStartDate } from './gestationalAge';
 import { getPlanningDates } from './planningDates';
 import { getAnchor } from './taskSchedule';
@@ -22,7 +22,7 @@ export function scheduleMilestones(milestones, profile) {
       ({ windowAnchor, date }) =>
         windowAnchor === 'birthDate' || !profile.birthDate || date < profile.birthDate,
     )
-    .sort((first, second) => first.date.localeCompare(second.date));
+    .sort((first, second) => compareDates(first.date, second.date));
 }
 
 /**

@@ -1,6 +1,6 @@
 // A plan item is a bundled or personal task with its dates: `{ id, path, status, timing, window, task }`.
 // `timing` equals `status` once the task is done or skipped. `window` is null without a date.
-import { countDaysBetween } from './calendarDate';
+import { compareDates, countDaysBetween } from './calendarDate';
 import { getPlanningDates } from './planningDates';
 import { getPersonalTaskTiming, getTaskTiming, getTaskWindow } from './taskSchedule';
 
@@ -39,7 +39,7 @@ export function createPersonalItems(personalTasks, today) {
 /** On the same day, an exact deadline comes before a suggested window. */
 function sortByWindowDate(items, dateField) {
   const getSortKey = (item) => `${item.window?.[dateField] ?? LAST_DATE} ${item.task.deadlineId ? 0 : 1}`;
-  return [...items].sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+  return [...items].sort((first, second) => compareDates(getSortKey(first), getSortKey(second)));
 }
 
 /** Returns the items with `timing`: upcoming ones by their first day, all others by their last day. */
