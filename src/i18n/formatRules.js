@@ -12,7 +12,6 @@ const DAY_FIRST_PATTERNS = {
   weekdayDate: 'EEEE d MMMM',
   fullWeekdayDate: 'EEEE d MMMM yyyy',
   monthAndYear: 'LLLL yyyy',
-  month: 'LLLL',
   shortMonth: 'LLL',
   shortWeekday: 'EEE',
 };
@@ -24,7 +23,6 @@ const YEAR_FIRST_PATTERNS = {
   rangeStart: 'yyyy年M月d日',
   rangeEnd: 'M月d日',
   monthAndYear: 'yyyy年M月',
-  month: 'M月',
   shortMonth: 'M月',
   shortWeekday: 'EEE',
 };

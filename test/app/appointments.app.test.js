@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { listAppointments } from '../../src/database/appointmentRepository';
 import { advanceTime, launchApp } from '../support/launchApp';
 import { blockWrites } from '../support/testDatabase';
@@ -177,4 +177,13 @@ test('an edit shows on the detail screen', async () => {
   await press('Save');
 
   expect(screen.getByText('Thursday, 14 January 2027')).toBeOnTheScreen();
+});
+
+test('paging the calendar announces the new month to screen readers', async () => {
+  await launchApp({ scenario: 'week20' });
+  await openTab('Calendar');
+
+  await press('Next month');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('February 2027');
 });

@@ -1,8 +1,9 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Calendar, LocaleConfig } from 'react-native-calendars';
+import { Calendar } from 'react-native-calendars';
 import { COLORS } from '../../constants/theme';
-import { addMonthsToDate } from '../../domain/calendarDate';
-import { useLocale } from '../../i18n/LocaleProvider';
+import { useToday } from '../../store/clockStore';
 import { CalendarDay } from './CalendarDay';
 import { MonthHeader } from './MonthHeader';
 
@@ -13,15 +14,31 @@ function EmptyHeader() {
   return null;
 }
 
-/** The library announces each new month to screen readers, with month names from its global locale. */
-function setLibraryLocale({ language, formatDate }) {
-  LocaleConfig.locales[language] ??= {
-    ...LocaleConfig.locales[''],
-    monthNames: Array.from({ length: 12 }, (_, index) =>
-      formatDate(addMonthsToDate('2001-01-01', index), 'month'),
-    ),
-  };
-  LocaleConfig.defaultLocale = language;
+/** Returns an `onDayPress` that keeps its identity, so that only the days whose marking changed render again. */
+function useStableDayPress(onDatePress) {
+  const onDatePressRef = useRef(onDatePress);
+  useEffect(() => {
+    onDatePressRef.current = onDatePress;
+  });
+  return useCallback((day) => onDatePressRef.current(day.dateString), []);
+}
+
+/** Returns `markings` with today marked, and for each marked day the `labels` to read after its date. */
+function useDayMarkings(markings) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const markingsWithToday = { ...markings, [today]: { ...markings[today], isToday: true } };
+
+  return Object.fromEntries(
+    Object.entries(markingsWithToday).map(([date, { description, ...marking }]) => {
+      const labels = [
+        marking.isToday && t('common.today'),
+        marking.isSelected && t('common.selected'),
+        description,
+      ];
+      return [date, { ...marking, labels: labels.filter(Boolean) }];
+    }),
+  );
 }
 
 /**
@@ -29,21 +46,23 @@ function setLibraryLocale({ language, formatDate }) {
  * `{ isSelected, dotTones, description }`.
  */
 export function MonthCalendar({ month, subtitle, markings, onMonthChange, onDatePress }) {
-  const locale = useLocale();
-  setLibraryLocale(locale);
+  const dayMarkings = useDayMarkings(markings);
+  const handleDayPress = useStableDayPress(onDatePress);
 
+  // With `initialDate` in place of `key` and `current`, the library renders each month twice.
   return (
     <View>
       <MonthHeader month={month} subtitle={subtitle} onMonthChange={onMonthChange} />
       <Calendar
-        initialDate={month}
+        key={month}
+        current={month}
         firstDay={MONDAY}
         hideExtraDays
         disableMonthChange
-        markedDates={markings}
+        markedDates={dayMarkings}
         customHeader={EmptyHeader}
         dayComponent={CalendarDay}
-        onDayPress={(day) => onDatePress(day.dateString)}
+        onDayPress={handleDayPress}
         theme={CALENDAR_THEME}
         style={styles.calendar}
       />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { addDaysToDate, addMonthsToDate, DAYS_PER_WEEK } from '../../domain/calendarDate';
 import { useLocale } from '../../i18n/LocaleProvider';
@@ -14,7 +14,12 @@ const WEEKDAY_DATES = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
 export function MonthHeader({ month, subtitle, onMonthChange }) {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
-  const moveMonth = (monthCount) => onMonthChange(addMonthsToDate(month, monthCount));
+
+  function moveMonth(monthCount) {
+    const nextMonth = addMonthsToDate(month, monthCount);
+    onMonthChange(nextMonth);
+    AccessibilityInfo.announceForAccessibility(formatDate(nextMonth, 'monthAndYear'));
+  }
 
   return (
     <View>
