@@ -128,3 +128,18 @@ test('deleting all data returns to onboarding, also after a reload', async ({ pa
 
   await expect(app.getText('Welcome to Adebar')).toBeVisible();
 });
+
+for (const { logTitle, oldestDayLabel } of [
+  { logTitle: 'Weight', oldestDayLabel: '24 August 2026' },
+  { logTitle: 'Movements', oldestDayLabel: '23 August 2026' },
+]) {
+  test(`the ${logTitle} log scrolls to the oldest of 300 entries`, async ({ page }) => {
+    const app = await openFromMe(page, logTitle, { scenario: 'benchmarkUsual' });
+    await page.mouse.move(195, 500);
+
+    await expect(async () => {
+      await page.mouse.wheel(0, 4000);
+      await expect(app.getText(oldestDayLabel)).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [0], timeout: 60_000 });
+  });
+}

@@ -11,11 +11,26 @@ const DISABLED_SCROLL_ANCHORING = { disabled: true };
 /** How far beyond the viewport rows are rendered, in points. */
 const DRAW_DISTANCE = 150;
 
+/** FlashList measures the first rows in batches, and each batch costs a layout pass. */
+const FIRST_LAYOUT_PROPS = { initialDrawBatchSize: 4 };
+
 const getItemId = (item) => item.id;
+
+/** Limits the first paint to what can be visible. FlashList alone ignores the room that its header takes. */
+function getFirstPaintProps(data, initialItemCount) {
+  if (data.length <= initialItemCount) return { drawDistance: 0 };
+  return {
+    drawDistance: 0,
+    data: data.slice(0, initialItemCount),
+    ListFooterComponent: null,
+    onEndReached: null,
+  };
+}
 
 /**
  * A `Screen` whose content is a virtualized list of items with an `id`. `children` scroll above the items,
- * `pinned` stays under the bar, and the remaining props go to FlashList.
+ * `pinned` stays under the bar, and the remaining props go to FlashList. `initialItemCount` is the number of
+ * items that fill the screen under `children`.
  */
 export function ListScreen({
   title,
@@ -24,6 +39,7 @@ export function ListScreen({
   footer,
   overlay,
   isTab = false,
+  initialItemCount = 12,
   children,
   ...listProps
 }) {
@@ -35,11 +51,11 @@ export function ListScreen({
     </>
   );
 
-  // The list updates after the urgent part of a change: a keystroke, or the closing of a form above it.
-  const list = useDeferredValue(
+  const renderList = (propOverrides) => (
     <FlashList
       tabIndex={0}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_LAYOUT_PROPS}
       keyExtractor={getItemId}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -47,7 +63,14 @@ export function ListScreen({
       contentContainerStyle={contentPadding}
       ListHeaderComponent={children ? <View style={styles.listHeader}>{children}</View> : null}
       {...listProps}
-    />,
+      {...propOverrides}
+    />
+  );
+
+  // The list updates after the urgent part of a change: a keystroke, or the closing of a form above it.
+  const list = useDeferredValue(
+    renderList(),
+    renderList(getFirstPaintProps(listProps.data, initialItemCount)),
   );
 
   return (

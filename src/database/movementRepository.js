@@ -1,11 +1,13 @@
+import { NO_ROW_LIMIT } from './rowLimit';
 import { deleteRow, upsertRow } from './rowWriters';
 
 const ACTIVE_SESSION_ID = 1;
 
 /** Returns the finished sessions, newest first. */
-export function listMovementSessions(database) {
+export function listMovementSessions(database, limit = NO_ROW_LIMIT) {
   return database.getAll(
-    'SELECT id, startedAt, durationSec, count FROM movementSession ORDER BY startedAt DESC',
+    'SELECT id, startedAt, durationSec, count FROM movementSession ORDER BY startedAt DESC LIMIT ?',
+    [limit],
   );
 }
 

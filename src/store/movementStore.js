@@ -9,10 +9,13 @@ import {
 } from '../database/movementRepository';
 import { toFinishedSession } from '../domain/movementSession';
 import { defineStore } from './storeRegistry';
+import { useListQuery } from './useListQuery';
 
 /** Each tap is stored at once, so `activeSession` survives the end of the process. */
 export const useMovementStore = defineStore(
   (set, get, { database, services: { clock, haptics, random } }) => {
+    const createSessionQuery = () => (limit) => listMovementSessions(database, limit);
+
     function setActiveSession(activeSession) {
       saveActiveSession(database, activeSession);
       set({ activeSession });
@@ -25,7 +28,7 @@ export const useMovementStore = defineStore(
     }
 
     return {
-      sessions: listMovementSessions(database),
+      sessionQuery: createSessionQuery(),
       activeSession: getActiveSession(database),
 
       /** Starts a session unless one is running. */
@@ -47,7 +50,7 @@ export const useMovementStore = defineStore(
           id: random.createUuid(),
           ...toFinishedSession(activeSession, finishedAt),
         });
-        set({ activeSession: null, sessions: listMovementSessions(database) });
+        set({ activeSession: null, sessionQuery: createSessionQuery() });
       },
 
       discardSession() {
@@ -57,13 +60,19 @@ export const useMovementStore = defineStore(
 
       deleteSession(id) {
         deleteMovementSession(database, id);
-        set({ sessions: listMovementSessions(database) });
+        set({ sessionQuery: createSessionQuery() });
       },
 
       restoreSession(session) {
         saveMovementSession(database, session);
-        set({ sessions: listMovementSessions(database) });
+        set({ sessionQuery: createSessionQuery() });
       },
     };
   },
 );
+
+/** Returns the newest `limit` finished sessions. */
+export function useMovementSessions(limit) {
+  const sessionQuery = useMovementStore((state) => state.sessionQuery);
+  return useListQuery(sessionQuery, limit);
+}

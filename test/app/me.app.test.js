@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { saveBookmark } from '../../src/database/bookmarkRepository';
 import { insertSyncPeer, updateSyncPeer } from '../../src/database/syncPeerRepository';
 import { createPhone, launchApp, startApp } from '../support/launchApp';
-import { openTab } from '../support/userActions';
+import { enterText, openTab, press } from '../support/userActions';
 
 test('the Me tab summarizes the latest weight and movement session', async () => {
   await launchApp({ scenario: 'typical' });
@@ -26,4 +26,17 @@ test('the Me tab summarizes the recordings, the bookmarks and the last sync', as
   expect(screen.getByText('1 recording')).toBeOnTheScreen();
   expect(screen.getByText('1 saved')).toBeOnTheScreen();
   expect(screen.getByText('Last synced: Yesterday, 21:04')).toBeOnTheScreen();
+});
+
+test('the weight summary shows a weight that was just saved', async () => {
+  await launchApp({ scenario: 'typical' });
+  await openTab('Me');
+  await press('Weight');
+  await press('Add weight');
+
+  await enterText('Weight in kg', '69.1');
+  await press('Save');
+  await press('Back');
+
+  expect(screen.getByText('69.1 kg • Today')).toBeOnTheScreen();
 });

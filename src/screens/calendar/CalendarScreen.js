@@ -49,6 +49,7 @@ export function CalendarScreen({ navigation }) {
   return (
     <ListScreen
       isTab
+      initialItemCount={6}
       data={flattenSections(sections)}
       renderItem={({ item }) => <SectionListItem item={item} renderRow={renderRow} />}
       getItemType={getSectionItemType}

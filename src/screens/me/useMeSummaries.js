@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { toDateString } from '../../domain/calendarDate';
 import { joinLabels } from '../../i18n/formats';
-import { useMovementStore } from '../../store/movementStore';
+import { useMovementSessions, useMovementStore } from '../../store/movementStore';
 import { useSyncPeerStore } from '../../store/syncPeerStore';
 import { useBookmarkedRecords } from '../../store/useBookmarkedRecords';
 import { useVoiceStore } from '../../store/voiceStore';
-import { useWeightStore } from '../../store/weightStore';
+import { useWeightEntries } from '../../store/weightStore';
 import { useLogLabels } from './useLogLabels';
 
 /** Returns the line under each entry point, by route name. */
 export function useMeSummaries() {
   const { t } = useTranslation();
   const { getDayLabel, getInstantLabel, getWeightLabel } = useLogLabels();
-  const latestWeight = useWeightStore((state) => state.entries[0]);
-  const latestSession = useMovementStore((state) => state.sessions[0]);
+  const [latestWeight] = useWeightEntries(1);
+  const [latestSession] = useMovementSessions(1);
   const isSessionRunning = useMovementStore((state) => state.activeSession !== null);
   const recordingCount = useVoiceStore((state) => state.recordings.length);
   const bookmarkCount = useBookmarkedRecords().length;

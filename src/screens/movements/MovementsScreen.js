@@ -5,9 +5,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { flattenSections, getSectionItemType, SectionListItem } from '../../components/SectionListItem';
-import { usePagedItems } from '../../components/usePagedItems';
+import { usePageLimit } from '../../components/usePageLimit';
 import { groupSessionsByDate } from '../../domain/movementSession';
-import { useMovementStore } from '../../store/movementStore';
+import { useMovementSessions, useMovementStore } from '../../store/movementStore';
 import { useHasPregnancyEnded } from '../../store/profileStore';
 import { useTryWrite } from '../../store/useTryWrite';
 import { useLogLabels } from '../me/useLogLabels';
@@ -24,8 +24,9 @@ export function MovementsScreen({ navigation }) {
   const { getDayLabel, getInstantLabel, getWeekLabel } = useLogLabels();
   const activeStartedAt = useMovementStore((state) => state.activeSession?.startedAt);
   const startSession = useMovementStore((state) => state.startSession);
-  const { pagedItems, showNextPage } = usePagedItems(useMovementStore((state) => state.sessions));
-  const sections = groupSessionsByDate(pagedItems).map(({ date, sessions }) => ({
+  const { limit, showNextPage } = usePageLimit();
+  const shownSessions = useMovementSessions(limit);
+  const sections = groupSessionsByDate(shownSessions).map(({ date, sessions }) => ({
     id: date,
     title: getDayLabel(date),
     note: getWeekLabel(date),
@@ -39,10 +40,11 @@ export function MovementsScreen({ navigation }) {
   return (
     <ListScreen
       title={t('me.movements.title')}
+      initialItemCount={8}
       data={flattenSections(sections)}
       getItemType={getSectionItemType}
       renderItem={renderItem}
-      onEndReached={showNextPage}
+      onEndReached={() => showNextPage(shownSessions.length)}
       footer={
         <Button
           icon="play"

@@ -54,6 +54,7 @@ export function PlanScreen({ navigation }) {
   return (
     <ListScreen
       isTab
+      initialItemCount={6}
       data={flattenSections(sections)}
       renderItem={renderListItem}
       getItemType={getSectionItemType}

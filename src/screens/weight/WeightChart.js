@@ -49,10 +49,11 @@ export function WeightChart({ points, selectedPoint, onSelect }) {
     lastDate: formatDate(points.at(-1).date, 'fullDate'),
   });
 
-  function formatDateLabel(time, index) {
-    if (!labelledIndexes.includes(index)) return '';
+  /** An unlabelled point repeats the previous label, which the 'skip' strategy then does not draw. */
+  function formatDateLabel(_, index) {
+    const { date, time } = points[labelledIndexes.findLast((labelledIndex) => labelledIndex <= index)];
     // On Android react-native-svg draws text glyph by glyph, which does not join Arabic letters.
-    return isRightToLeft ? lightFormat(time, 'd/M') : formatDate(points[index].date, 'shortDate');
+    return isRightToLeft ? lightFormat(time, 'd/M') : formatDate(date, 'shortDate');
   }
 
   return (
@@ -70,7 +71,7 @@ export function WeightChart({ points, selectedPoint, onSelect }) {
         legend={false}
         dots={points.length <= MAX_DOT_COUNT && DOTS}
         activeDot={ACTIVE_DOT}
-        labelStrategy="show"
+        labelStrategy="skip"
         formatXLabel={formatDateLabel}
         formatYLabel={(kg) => formatNumber(Math.round(kg * 10) / 10)}
         selectedIndex={points.indexOf(selectedPoint)}

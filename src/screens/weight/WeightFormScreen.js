@@ -18,8 +18,8 @@ export function WeightFormScreen({ route }) {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
   const today = useToday();
-  const { entries, saveEntry, deleteEntry } = useWeightStore((state) => state);
-  const [entry] = useState(() => entries.find(({ id }) => id === route.params?.id));
+  const { getEntry, saveEntry, deleteEntry } = useWeightStore((state) => state);
+  const [entry] = useState(() => route.params?.id && getEntry(route.params.id));
   const schema = createWeightSchema(today);
   const form = useForm({
     initialValues: entry ? { kg: formatNumber(entry.kg, 1), date: entry.date } : { kg: '', date: today },

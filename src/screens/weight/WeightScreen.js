@@ -5,17 +5,18 @@ import { Footnote } from '../../components/Footnote';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { flattenSections, getSectionItemType, SectionListItem } from '../../components/SectionListItem';
-import { usePagedItems } from '../../components/usePagedItems';
+import { usePageLimit } from '../../components/usePageLimit';
 import { joinLabels } from '../../i18n/formats';
-import { useWeightStore } from '../../store/weightStore';
+import { useWeightEntries } from '../../store/weightStore';
 import { useLogLabels } from '../me/useLogLabels';
 import { WeightChartCard } from './WeightChartCard';
 
 export function WeightScreen({ navigation }) {
   const { t } = useTranslation();
   const { getDayLabel, getWeekLabel, getWeightLabel } = useLogLabels();
-  const entries = useWeightStore((state) => state.entries);
-  const { pagedItems, showNextPage } = usePagedItems(entries);
+  const entries = useWeightEntries();
+  const { limit, showNextPage } = usePageLimit();
+  const shownEntries = entries.slice(0, limit);
 
   const renderEntry = ({ id, date, kg }) => (
     <ListRow
@@ -28,10 +29,11 @@ export function WeightScreen({ navigation }) {
   return (
     <ListScreen
       title={t('me.weight.title')}
-      data={flattenSections([{ id: 'entries', title: t('me.weight.entries'), rows: pagedItems }])}
+      initialItemCount={6}
+      data={flattenSections([{ id: 'entries', title: t('me.weight.entries'), rows: shownEntries }])}
       getItemType={getSectionItemType}
       renderItem={({ item }) => <SectionListItem item={item} renderRow={renderEntry} />}
-      onEndReached={showNextPage}
+      onEndReached={() => showNextPage(shownEntries.length)}
       ListFooterComponent={<Footnote>{t('me.weight.note')}</Footnote>}
       footer={
         <Button icon="plus" label={t('me.weight.add')} onPress={() => navigation.navigate('WeightForm')} />
