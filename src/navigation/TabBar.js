@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -13,42 +14,49 @@ const TAB_ICONS = {
   Me: 'account-heart-outline',
 };
 
-export function TabBar({ state, navigation, insets }) {
+const TabButton = memo(function TabButton({ routeName, isSelected, navigate }) {
   const { t } = useTranslation();
+  const label = t(`common.tabs.${routeName}`);
 
   return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => navigate(routeName)}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        <Icon
+          name={TAB_ICONS[routeName]}
+          size={24}
+          color={isSelected ? TONES.coral.color : COLORS.secondaryText}
+        />
+      </View>
+      <AppText
+        variant="chip"
+        weight={isSelected ? 'medium' : 'regular'}
+        color={isSelected ? 'coral' : 'secondary'}
+        isCentered
+        maxFontSizeMultiplier={1.1}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }) {
+  return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const isSelected = index === state.index;
-        const label = t(`common.tabs.${name}`);
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <Icon
-                name={TAB_ICONS[name]}
-                size={24}
-                color={isSelected ? TONES.coral.color : COLORS.secondaryText}
-              />
-            </View>
-            <AppText
-              variant="chip"
-              weight={isSelected ? 'medium' : 'regular'}
-              color={isSelected ? 'coral' : 'secondary'}
-              isCentered
-              maxFontSizeMultiplier={1.1}
-            >
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          routeName={name}
+          isSelected={index === state.index}
+          navigate={navigation.navigate}
+        />
+      ))}
     </View>
   );
 }

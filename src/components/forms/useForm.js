@@ -25,16 +25,15 @@ export function useForm({ initialValues, validate, save, savedMessage }) {
     if (isClosingRef.current) navigation.goBack();
   }
 
-  const formik = useFormik({
-    initialValues,
-    validate,
-    onSubmit: (values) => closeAfterWrite(() => save(values), { message: savedMessage }),
-  });
+  const saveAndClose = (values) => closeAfterWrite(() => save(values), { message: savedMessage });
+  const formik = useFormik({ initialValues, validate, onSubmit: saveAndClose });
 
+  /** Saves valid values at once, because formik's submission renders the whole form three more times. */
   async function submit() {
-    await formik.submitForm();
     const hasErrors = Object.keys(validate?.(formik.values) ?? {}).length > 0;
-    if (hasErrors) showToast({ message: t('common.errors.checkFields') });
+    if (!hasErrors) return saveAndClose(formik.values);
+    await formik.submitForm();
+    showToast({ message: t('common.errors.checkFields') });
   }
 
   /** Returns the message for `field`, from the first attempt to save onwards. */

@@ -1,3 +1,4 @@
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { TailoringRow } from '../../components/tasks/PlanToolRows';
@@ -40,8 +41,10 @@ export function HomeScreen() {
             </RowGroup>
           )}
           <NextSteps stage={stage} />
-          <CurrentMilestones />
-          <HomeShortcuts stage={stage} />
+          <BelowTheFold>
+            <CurrentMilestones />
+            <HomeShortcuts stage={stage} />
+          </BelowTheFold>
         </>
       )}
     </Screen>
