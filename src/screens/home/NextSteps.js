@@ -7,10 +7,11 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { OverdueSummary } from '../../components/tasks/OverdueSummary';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { getItemsWithTiming, getNextSteps } from '../../domain/planItems';
-import { isAfterBirthStage } from '../../domain/pregnancyStage';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { usePlanItems } from '../../store/planStore';
 import { UpcomingDeadlines } from './UpcomingDeadlines';
+
+const TITLE_KEYS_BY_STAGE = { pastDue: 'home.pastDueSteps', born: 'home.afterBirthSteps' };
 
 function NothingDueCard({ items }) {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export function NextSteps({ stage }) {
   return (
     <>
       <SectionHeader
-        title={isAfterBirthStage(stage) ? t('home.afterBirthSteps') : t('home.nextSteps')}
+        title={t(TITLE_KEYS_BY_STAGE[stage] ?? 'home.nextSteps')}
         actionLabel={t('home.seePlan')}
         onAction={() => navigation.navigate('Plan')}
       />
