@@ -8,10 +8,13 @@ import { useHasLargeText } from './windowLayout';
 function getBackgroundColor(variant, tone) {
   if (variant === 'primary') return TONES[tone].color;
   if (variant === 'secondary') return TONES[tone].tint;
-  return variant === 'pill' ? COLORS.surface : COLORS.transparent;
+  return variant === 'text' ? COLORS.transparent : COLORS.surface;
 }
 
-/** `variant`: 'primary' (the screen's main action), 'secondary', 'pill' (small, in a header) or 'text'. */
+/**
+ * `variant`: 'primary' (the screen's main action), 'secondary' (on a card), 'surface' (secondary, on the
+ * background), 'pill' (small, in a header) or 'text'.
+ */
 export function Button({ label, icon, variant = 'primary', tone = 'blue', style, ...touchableProps }) {
   const isPrimary = variant === 'primary';
   const isPill = variant === 'pill';
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
   },
   primary: { minHeight: SIZES.button },
   secondary: { minHeight: 48 },
+  surface: { minHeight: 48, ...SHADOWS.card },
   pill: { borderRadius: RADII.round, gap: 6, paddingHorizontal: 14, maxWidth: '100%' },
   text: { paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },

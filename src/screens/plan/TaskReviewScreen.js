@@ -69,7 +69,7 @@ export function TaskReviewScreen({ navigation, route }) {
     <View style={styles.actions}>
       <Button
         {...buttonProps}
-        variant={isOverdueList ? 'secondary' : 'primary'}
+        variant={isOverdueList ? 'surface' : 'primary'}
         label={t('plan.task.skip')}
         onPress={() => applyStatus('skipped')}
       />

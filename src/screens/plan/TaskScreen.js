@@ -32,7 +32,7 @@ export function TaskScreen({ route }) {
     <Button icon="check" label={t('plan.task.markDone')} onPress={() => changeStatus([item], 'done')} />
   ) : (
     <Button
-      variant="secondary"
+      variant="surface"
       icon="undo"
       label={t('plan.task.reopen')}
       onPress={() => changeStatus([item], 'open')}

@@ -33,7 +33,7 @@ function RecoveryButtons({ reason, role, onStart }) {
         <Button icon="cog-outline" label={t('common.openSettings')} onPress={() => openSettings()} />
       )}
       <Button
-        variant={openSettings ? 'secondary' : 'primary'}
+        variant={openSettings ? 'surface' : 'primary'}
         label={t('common.tryAgain')}
         onPress={() => onStart(role)}
       />
