@@ -5,15 +5,22 @@ import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { useRecordsById } from '../../store/contentHooks';
 import { useShowTerm } from '../../store/overlayStore';
 
-/** The terms `termIds` as the boxes of a form. Each shows its translation and opens its glossary entry. */
-export function TermGrid({ termIds }) {
+/**
+ * The terms `termIds` in two columns of boxes, or with `isCompact` as tightly as on a form. Each shows its
+ * translation and opens its glossary entry.
+ */
+export function TermGrid({ termIds, isCompact = false }) {
   const showTerm = useShowTerm();
   const terms = useRecordsById('glossary', termIds);
 
   return (
     <View style={styles.grid}>
       {terms.map(({ id, germanTerm, translation }) => (
-        <Touchable key={id} onPress={() => showTerm(id)} style={styles.cell}>
+        <Touchable
+          key={id}
+          onPress={() => showTerm(id)}
+          style={[styles.cell, isCompact && styles.compactCell]}
+        >
           <AppText variant="label" color="blue" isGerman>
             {germanTerm}
           </AppText>
@@ -40,11 +47,12 @@ const styles = StyleSheet.create({
   },
   cell: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '49.8%',
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     backgroundColor: COLORS.surface,
   },
+  compactCell: { minWidth: '30%' },
 });

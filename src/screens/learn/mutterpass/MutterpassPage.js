@@ -34,7 +34,7 @@ export function MutterpassPage({ section }) {
         </View>
         <View style={styles.body}>
           <RichText markup={section.description} variant="small" color="secondary" />
-          <TermGrid termIds={section.termIds} />
+          <TermGrid termIds={section.termIds} isCompact />
         </View>
       </View>
     </Card>
