@@ -13,7 +13,8 @@ export function SourcesNote({ sources, factsDate }) {
     <>
       <DisclaimerFootnote />
       <Footnote>
-        {t('common.sources', { date: formatDate(factsDate, 'fullDate') })}{' '}
+        {t('common.sources', { date: formatDate(factsDate, 'fullDate') })}
+        {'\n'}
         <AppText isGerman>{sources.join('; ')}</AppText>
       </Footnote>
     </>

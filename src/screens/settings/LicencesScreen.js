@@ -34,9 +34,9 @@ export function LicencesScreen() {
 
   const dialog = openNotice && (
     <LicenceDialog
-      notice={openNotice}
+      title={isolateText(openNotice.name)}
+      copyright={openNotice.copyright}
       text={licences.texts[openNotice.textIndex]}
-      isolateText={isolateText}
       onClose={() => setOpenNotice(null)}
     />
   );
