@@ -1,19 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING, TONES } from '../../constants/theme';
+import { joinLabels } from '../../i18n/formats';
 import { AppText } from '../AppText';
 import { useIsSingleColumn } from '../windowLayout';
 import { RichText } from './RichText';
 
-/** In a single-column layout the cells of each row stack, in the order of the stacked column headers. */
+/** In a single-column layout the cells of each row stack, and one header names them in order. */
 export function Table({ columns, rows, tone }) {
   const isSingleColumn = useIsSingleColumn();
+  const headers = isSingleColumn ? [joinLabels(...columns)] : columns;
   const rowStyle = [styles.row, isSingleColumn && styles.stackedRow];
   const cellStyle = !isSingleColumn && styles.cell;
 
   return (
     <View role="table" style={styles.table}>
       <View role="row" style={[rowStyle, { backgroundColor: TONES[tone].tint }]}>
-        {columns.map((column, columnIndex) => (
+        {headers.map((column, columnIndex) => (
           <View key={columnIndex} role="columnheader" style={cellStyle}>
             <AppText variant="caption" weight="medium" color={tone}>
               {column}

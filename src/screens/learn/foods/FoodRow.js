@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
-import { useLargeTextItemStyle } from '../../../components/windowLayout';
+import { useIsSingleColumn } from '../../../components/windowLayout';
 import { COLORS, SPACING } from '../../../constants/theme';
 
 const GUIDANCE_APPEARANCES = {
@@ -16,14 +16,14 @@ const GUIDANCE_APPEARANCES = {
 /** A food with its German name, its guidance and the reason. */
 export function FoodRow({ food }) {
   const { t } = useTranslation();
-  const largeTextStyle = useLargeTextItemStyle();
+  const isSingleColumn = useIsSingleColumn();
 
   return (
     <View style={styles.row}>
       <View style={styles.header}>
-        <View style={[styles.names, largeTextStyle]}>
+        <View style={[styles.names, isSingleColumn && styles.fullWidth]}>
           <AppText variant="label">{food.name}</AppText>
-          {food.germanName !== food.name && (
+          {!food.name.includes(food.germanName) && (
             <AppText variant="small" weight="medium" color="blue" isGerman>
               {food.germanName}
             </AppText>
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
   row: { gap: 6, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: 6 },
   names: { flexGrow: 1, flexBasis: 150 },
+  fullWidth: { flexBasis: '100%' },
   inferred: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   inferredLabel: { flex: 1 },
 });
