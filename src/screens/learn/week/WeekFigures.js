@@ -5,16 +5,18 @@ import { Card } from '../../../components/Card';
 import { Footnote } from '../../../components/Footnote';
 import { Illustration } from '../../../components/Illustration';
 import { useWeekFigures } from '../../../components/useWeekFigures';
-import { useLargeTextItemStyle } from '../../../components/windowLayout';
+import { useIsSingleColumn, useLargeTextItemStyle } from '../../../components/windowLayout';
 import { SPACING } from '../../../constants/theme';
 import { SIZE_IMAGES } from '../../../data/illustrations/sizeImages';
 
 const SIZE_PICTURE_SIZE = 64;
 
 function Figure({ caption, children }) {
+  const isSingleColumn = useIsSingleColumn();
+
   return (
     <View accessible style={styles.figure}>
-      <View style={styles.value}>{children}</View>
+      <View style={[styles.value, !isSingleColumn && styles.alignedValue]}>{children}</View>
       <AppText variant="caption" color="secondary" isCentered>
         {caption}
       </AppText>
@@ -27,6 +29,8 @@ export function WeekFigures({ record }) {
   const { t } = useTranslation();
   const { length, weight } = useWeekFigures(record);
   const largeTextStyle = useLargeTextItemStyle();
+  // While only an upper bound is known, the embryo has no head to measure from.
+  const lengthType = record.isLengthUpperBound ? 'size' : record.lengthType;
 
   const renderValue = (value, isUpperBound) => (
     <AppText variant={isUpperBound ? 'section' : 'heading'} isCentered maxFontSizeMultiplier={1.4}>
@@ -41,7 +45,7 @@ export function WeekFigures({ record }) {
           <Illustration source={SIZE_IMAGES[record.week]} size={SIZE_PICTURE_SIZE} />
         </Figure>
         <View style={[styles.measurements, largeTextStyle]}>
-          <Figure caption={t(`learn.week.lengthTypes.${record.lengthType}`)}>
+          <Figure caption={t(`learn.week.lengthTypes.${lengthType}`)}>
             {renderValue(length, record.isLengthUpperBound)}
           </Figure>
           <Figure caption={t('learn.week.weight')}>{renderValue(weight, record.isWeightUpperBound)}</Figure>
@@ -63,5 +67,6 @@ const styles = StyleSheet.create({
   },
   measurements: { flexGrow: 2, flexBasis: 208, flexDirection: 'row' },
   figure: { flexGrow: 1, flexBasis: 104 },
-  value: { minHeight: SIZE_PICTURE_SIZE, alignItems: 'center', justifyContent: 'center' },
+  value: { alignItems: 'center', justifyContent: 'center', marginTop: SPACING.xs },
+  alignedValue: { minHeight: SIZE_PICTURE_SIZE, marginTop: 0 },
 });
