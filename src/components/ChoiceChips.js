@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.tile,
     borderWidth: 1,
-    borderColor: COLORS.divider,
+    borderColor: COLORS.rule,
     backgroundColor: COLORS.surface,
   },
   filling: { flexGrow: 1 },

@@ -19,12 +19,12 @@ export function SpeakButton({ speech, text }) {
 }
 
 /** Says how to install a German voice, after `speech` has found none. */
-export function NoVoiceNote({ speech }) {
+export function NoVoiceNote({ speech, isCentered }) {
   const { t } = useTranslation();
   if (speech.status !== 'noVoice') return null;
 
   return (
-    <AppText variant="caption" color="amber" role="alert">
+    <AppText variant="caption" color="amber" role="alert" isCentered={isCentered}>
       {t('common.phrase.noVoice')}
     </AppText>
   );

@@ -31,7 +31,7 @@ export function PhraseScreen({ route }) {
             {translation}
           </AppText>
         )}
-        <NoVoiceNote speech={speech} />
+        <NoVoiceNote speech={speech} isCentered />
       </Card>
     </Screen>
   );
