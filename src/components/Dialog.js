@@ -36,7 +36,7 @@ export function Dialog({ title, isTitleGerman, message, onClose, children }) {
                 variant="heading"
                 role="heading"
                 isGerman={isTitleGerman}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.7}
                 style={styles.title}
               >
                 {title}

@@ -7,7 +7,7 @@ export function StepIntroduction({ picture, title, titleProps, message, style })
   return (
     <View style={[styles.introduction, style]}>
       {picture}
-      <AppText role="heading" isCentered maxFontSizeMultiplier={1.4} {...titleProps}>
+      <AppText role="heading" isCentered maxFontSizeMultiplier={1.6} {...titleProps}>
         {title}
       </AppText>
       <AppText color="secondary" isCentered>

@@ -35,12 +35,12 @@ function TermDialog({ termId, onClose }) {
               {term.fullForm}
             </AppText>
           )}
-          <AppText variant="section" color="blue">
+          <AppText variant="section" color="blue" maxFontSizeMultiplier={1.8}>
             {term.translation}
           </AppText>
         </View>
-        <BookmarkButton targetType="term" targetId={termId} variant="plain" />
         <SpeakButton speech={speech} text={term.fullForm ?? getTermHeadword(term)} />
+        <BookmarkButton targetType="term" targetId={termId} variant="plain" />
       </View>
       <NoVoiceNote speech={speech} />
       <RichText markup={term.explanation} />

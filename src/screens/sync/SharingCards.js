@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { SPACING, TONES } from '../../constants/theme';
+import { useFontScale } from '../../components/windowLayout';
+import { SPACING, TEXT_VARIANTS, TONES } from '../../constants/theme';
 
 const GROUPS = [
   {
@@ -18,12 +19,15 @@ const GROUPS = [
 /** What sync shares, and what never leaves the phone. */
 export function SharingCards() {
   const { t } = useTranslation();
+  const firstLineHeight = TEXT_VARIANTS.small.lineHeight * useFontScale();
 
   return GROUPS.map(({ name, icon, tone, items }) => (
     <Card key={name} title={t(`sync.${name}.title`)}>
       {items.map((item) => (
         <View key={item} style={styles.item}>
-          <Icon name={icon} size={20} color={TONES[tone].color} />
+          <View style={[styles.marker, { height: firstLineHeight }]}>
+            <Icon name={icon} size={20} color={TONES[tone].color} />
+          </View>
           <AppText variant="small" style={styles.text}>
             {t(`sync.${name}.${item}`)}
           </AppText>
@@ -35,5 +39,6 @@ export function SharingCards() {
 
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', gap: SPACING.md },
+  marker: { justifyContent: 'center' },
   text: { flex: 1 },
 });

@@ -4,12 +4,14 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { RichText } from '../../../components/content/RichText';
 import { Icon } from '../../../components/Icon';
+import { useHasLargeText } from '../../../components/windowLayout';
 import { COLORS, RADII, SPACING, TONES } from '../../../constants/theme';
 import { TermGrid } from '../TermGrid';
 
 /** One record of `mutterpass`, drawn as a stapled page of the booklet with its fields. */
 export function MutterpassPage({ section }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const [firstPage, lastPage] = section.pages.split('–');
 
   return (
@@ -30,7 +32,7 @@ export function MutterpassPage({ section }) {
               {section.title}
             </AppText>
           </View>
-          <Icon name={section.icon} size={28} color={TONES.blue.color} />
+          {!hasLargeText && <Icon name={section.icon} size={28} color={TONES.blue.color} />}
         </View>
         <View style={styles.body}>
           <RichText markup={section.description} variant="small" color="secondary" />
