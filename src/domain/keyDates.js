@@ -20,7 +20,7 @@ const KEY_DATE_TASKS = [
 ];
 
 /**
- * Returns the timeline as `{ id, item, window }`, by last day. It reads each date from its plan item, so the
+ * Returns the timeline as `{ id, item, window }`, by first day. It reads each date from its plan item, so the
  * timeline and the task cannot disagree. After the birth, the pregnancy checks are left out.
  */
 export function getKeyDates(planItems, { birthDate }) {
@@ -35,7 +35,11 @@ export function getKeyDates(planItems, { birthDate }) {
       item,
       window: isSingleDay ? { ...item.window, startDate: item.window.endDate } : item.window,
     }))
-    .sort((first, second) => compareDates(first.window.endDate, second.window.endDate));
+    .sort(
+      (first, second) =>
+        compareDates(first.window.startDate, second.window.startDate) ||
+        compareDates(first.window.endDate, second.window.endDate),
+    );
 }
 
 /** Splits `keyDates` at `today`. A provisional date is never past, because it moves with the birth. */
