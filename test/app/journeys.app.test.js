@@ -68,10 +68,10 @@ describe('the doctor moves the due date by nine days', () => {
   test('the timeline and the task show the same moved dates', async () => {
     await moveDueDate();
 
-    await press('13 April – 19 April 2027');
+    await press('13 – 19 April 2027');
 
     expect(screen.getByText("Give the partner's parental leave notice")).toBeOnTheScreen();
-    expect(screen.getByText('13 April – 19 April 2027')).toBeOnTheScreen();
+    expect(screen.getByText('13 – 19 April 2027')).toBeOnTheScreen();
   });
 
   test('completed tasks and appointments stay', async () => {

@@ -37,3 +37,25 @@ test('when all dates have passed, all are shown', async () => {
   expect(screen.queryByText('Earlier dates')).toBeNull();
   expect(queryEntry('u2')).toBeOnTheScreen();
 });
+
+test('a window that has begun stands above a later deadline inside it', async () => {
+  await launchKeyDates('born');
+
+  const [firstEntry] = screen.getAllByText(/U2 checkup|Last day to report the birth/);
+
+  expect(firstEntry).toHaveTextContent(/U2/);
+});
+
+test('a range across the new year names both years', async () => {
+  await launchKeyDates('typical');
+
+  expect(screen.getByText('27 Dec 2026 – 23 Jan 2027')).toBeOnTheScreen();
+});
+
+test("a task's note on its deadline names the date", async () => {
+  await launchKeyDates('typical');
+
+  await press(t('plan.keyDates.partnerLeaveNotice.title'));
+
+  expect(screen.getByText(/^10 April • Last day of receipt/)).toBeOnTheScreen();
+});

@@ -14,6 +14,13 @@ const TIMING_APPEARANCES = {
   skipped: { tone: 'grey' },
 };
 
+/** Returns the pattern names for both ends of a range, which name a shared month or year only once. */
+function getRangePatterns(startDate, endDate) {
+  if (startDate.slice(0, 7) === endDate.slice(0, 7)) return ['sameMonthRangeStart', 'rangeEnd'];
+  if (startDate.slice(0, 4) === endDate.slice(0, 4)) return ['rangeStart', 'rangeEnd'];
+  return ['crossYearRangeDate', 'crossYearRangeDate'];
+}
+
 /** Returns the functions that word a plan item's window and timing. */
 export function useTaskLabels() {
   const { t } = useTranslation();
@@ -57,11 +64,10 @@ export function useTaskLabels() {
     };
   }
 
-  /** Returns "30 May 2027" or "4 April – 10 April 2027". */
+  /** Returns "30 May 2027" or "4 – 10 April 2027". */
   function getDateRangeLabel({ startDate, endDate }) {
     if (startDate === endDate) return formatDate(endDate, 'fullDate');
-    const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-    const [startPattern, endPattern] = isSameYear ? ['rangeStart', 'rangeEnd'] : ['fullDate', 'fullDate'];
+    const [startPattern, endPattern] = getRangePatterns(startDate, endDate);
     return t('common.dateRange', {
       startDate: formatDate(startDate, startPattern),
       endDate: formatDate(endDate, endPattern),
