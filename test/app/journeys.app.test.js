@@ -37,7 +37,7 @@ describe('first launch in week 30', () => {
     await press('Show suggestions');
     expect(getTaskStatuses(database)).toEqual({});
 
-    await press("Doesn't apply to us");
+    await press('Skip the selected tasks');
 
     expect(getTaskStatuses(database)).toMatchObject({ 'acknowledge-paternity': 'skipped' });
   });

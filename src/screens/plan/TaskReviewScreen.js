@@ -70,7 +70,7 @@ export function TaskReviewScreen({ navigation, route }) {
       <Button
         {...buttonProps}
         variant={isOverdueList ? 'surface' : 'primary'}
-        label={t('plan.task.skip')}
+        label={isOverdueList ? t('plan.task.skip') : t('plan.review.tailoring.skip')}
         onPress={() => applyStatus('skipped')}
       />
       {isOverdueList && (
