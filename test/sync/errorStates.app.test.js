@@ -49,6 +49,7 @@ test('a phone without Bluetooth Low Energy is offered no other attempt', async (
 
   expect(screen.getByText('This phone cannot sync')).toBeOnTheScreen();
   expect(screen.queryByText('Try again')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
 });
 
 test.each([

@@ -23,7 +23,6 @@ function RecoveryButtons({ reason, role, onStart }) {
   const { t } = useTranslation();
   const openSettings = useOpenSettings(reason);
 
-  if (reason === SYNC_ERROR.bluetoothUnsupported) return null;
   if (reason === SYNC_ERROR.hostingFailed) {
     return <Button label={t('sync.joinInstead')} onPress={() => onStart('joiner')} />;
   }
@@ -45,14 +44,21 @@ function RecoveryButtons({ reason, role, onStart }) {
 export function ErrorStep({ reason, role, changes, onStart, onCancel }) {
   const { t } = useTranslation();
   const { changesByKind, hasChanges } = useVisibleChanges(changes);
+  const isRecoverable = reason !== SYNC_ERROR.bluetoothUnsupported;
 
   return (
     <SyncStep
       spot="syncError"
       title={t(`sync.errors.${reason}.title`)}
       message={t(`sync.errors.${reason}.message`)}
-      actions={<RecoveryButtons reason={reason} role={role} onStart={onStart} />}
-      onCancel={onCancel}
+      actions={
+        isRecoverable ? (
+          <RecoveryButtons reason={reason} role={role} onStart={onStart} />
+        ) : (
+          <Button label={t('common.close')} onPress={onCancel} />
+        )
+      }
+      onCancel={isRecoverable ? onCancel : undefined}
     >
       {hasChanges && <Footnote icon="check">{t('sync.result.keptChanges')}</Footnote>}
       <ChangeList changesByKind={changesByKind} />
