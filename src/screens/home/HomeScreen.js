@@ -6,7 +6,7 @@ import { usePregnancyStage, useProfile } from '../../store/profileStore';
 import { BabyOverview } from './BabyOverview';
 import { CurrentMilestones } from './CurrentMilestones';
 import { HomeShortcuts } from './HomeShortcuts';
-import { NextAppointmentCard } from './NextAppointmentCard';
+import { NextAppointmentCard, NoAppointmentCard } from './NextAppointmentCard';
 import { NextSteps } from './NextSteps';
 import { NoDateOverview } from './NoDateOverview';
 import { PregnancyOverview } from './PregnancyOverview';
@@ -33,19 +33,18 @@ export function HomeScreen() {
     <Screen key={stage} isTab>
       <Overview stage={stage} />
       <NextAppointmentCard />
+      {hasPlan && !isTailored && (
+        <RowGroup>
+          <TailoringRow />
+        </RowGroup>
+      )}
+      {hasPlan && <NextSteps stage={stage} />}
+      <NoAppointmentCard />
       {hasPlan && (
-        <>
-          {!isTailored && (
-            <RowGroup>
-              <TailoringRow />
-            </RowGroup>
-          )}
-          <NextSteps stage={stage} />
-          <BelowTheFold>
-            <CurrentMilestones />
-            <HomeShortcuts stage={stage} />
-          </BelowTheFold>
-        </>
+        <BelowTheFold>
+          <CurrentMilestones />
+          <HomeShortcuts stage={stage} />
+        </BelowTheFold>
       )}
     </Screen>
   );

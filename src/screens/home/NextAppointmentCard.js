@@ -8,25 +8,33 @@ import { toDateString } from '../../domain/calendarDate';
 import { useNextAppointment } from '../../store/appointmentStore';
 
 export function NextAppointmentCard() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const appointment = useNextAppointment();
+  if (!appointment) return null;
 
   return (
     <RowGroup>
-      {appointment ? (
-        <AppointmentRow
-          appointment={appointment}
-          picture={<DateTile date={toDateString(appointment.startAt)} />}
-        />
-      ) : (
-        <ListRow
-          icon="calendar-plus"
-          title={t('calendar.addAppointment')}
-          subtitle={t('home.noAppointment')}
-          onPress={() => navigation.navigate('AppointmentForm')}
-        />
-      )}
+      <AppointmentRow
+        appointment={appointment}
+        picture={<DateTile date={toDateString(appointment.startAt)} />}
+      />
+    </RowGroup>
+  );
+}
+
+/** Shown while no appointment is ahead. */
+export function NoAppointmentCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (useNextAppointment()) return null;
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="calendar-plus"
+        title={t('calendar.addAppointment')}
+        subtitle={t('home.noAppointment')}
+        onPress={() => navigation.navigate('AppointmentForm')}
+      />
     </RowGroup>
   );
 }
