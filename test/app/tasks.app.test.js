@@ -180,3 +180,27 @@ describe.each([
     expect(screen.queryAllByText('Weeks 29–37')).toHaveLength(expectedCount);
   });
 });
+
+test('the weeks of a task with a deadline do not reach past it', async () => {
+  await launchApp({ scenario: 'born' });
+
+  await openTab('Plan');
+
+  const { title } = getRecord('tasks', 'register-birth', 'en');
+  expect(screen.getByRole('button', { name: new RegExp(title) })).toHaveTextContent(/Baby's week 1(?![–\d])/);
+});
+
+test('Home names the last day of a deadline whose window has not begun', async () => {
+  await launchApp({ scenario: 'week30' });
+
+  expect(screen.getByText('From 24 Jan • by 30 Jan')).toBeOnTheScreen();
+});
+
+test('without a due date the plan leads to its form', async () => {
+  await launchApp({ scenario: 'noDate' });
+  await openTab('Plan');
+
+  await press('Set the due date');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});

@@ -30,15 +30,20 @@ export function useTaskLabels() {
 
   /**
    * Returns the window in weeks of pregnancy, or in weeks of life (from 1) for a task that counts from birth.
-   * Returns null for an open task whose pregnancy weeks a recorded birth has made obsolete.
+   * Returns null for an open task whose pregnancy weeks a recorded birth has made obsolete, and for a
+   * window that ends at a deadline in its first week of life.
    */
   function getWeeksLabel({ task, status, window }) {
     const isAfterBirth = task.windowAnchor === 'birthDate';
     if (isBorn && !isAfterBirth && status === 'open') return null;
 
     const weekOffset = isAfterBirth ? DUE_WEEK - 1 : 0;
+    // A deadline falls inside its week of life, so naming that week would promise days that are too late.
+    const omittedWeekCount = isAfterBirth && task.deadlineId ? 1 : 0;
     const startWeek = (window?.startWeek ?? task.windowStartWeek) - weekOffset;
-    const endWeek = (window?.endWeek ?? task.windowEndWeek) - weekOffset;
+    const endWeek = (window?.endWeek ?? task.windowEndWeek) - weekOffset - omittedWeekCount;
+    if (endWeek < startWeek) return null;
+
     const form = startWeek === endWeek ? 'single' : 'range';
     return t(`plan.weeks.${isAfterBirth ? 'afterBirth' : 'pregnancy'}.${form}`, { startWeek, endWeek });
   }
@@ -49,6 +54,8 @@ export function useTaskLabels() {
     if (timing === 'now' && !window) return 'anyTime';
     if (timing === 'now' && today > window.endDate) return 'atOnce';
     if (timing === 'now' && task.deadlineId) return 'deadline';
+    if (timing === 'upcoming' && task.deadlineId && window.startDate !== window.endDate)
+      return 'upcomingDeadline';
     return timing === 'overdue' && task.deadlineId ? 'missedDeadline' : timing;
   }
 

@@ -8,14 +8,11 @@ import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
 import { useTaskLabels } from '../../components/tasks/useTaskLabels';
 import { SPACING } from '../../constants/theme';
-import { joinLabels } from '../../i18n/formats';
-import { useLocale } from '../../i18n/LocaleProvider';
 
 /** A bundled task's window as calendar dates, its status, and what the dates are counted from. */
 export function TaskDateCard({ item, tone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useLocale();
   const { getStatusChipProps, getDateRangeLabel, getBasisLabel } = useTaskLabels();
   const { window, task } = item;
   const statusChip = <Chip {...getStatusChipProps(item)} style={styles.chip} />;
@@ -36,17 +33,13 @@ export function TaskDateCard({ item, tone }) {
     );
   }
 
-  // The note describes the deadline, which is only the end of a range.
-  const deadlineLabel =
-    task.deadlineId && window.startDate !== window.endDate && formatDate(window.endDate, 'dayAndMonth');
-
   return (
     <Card tone={tone} hasPadding={false}>
       <ListRow picture={<DateTile date={window.endDate} tone={tone} />} title={getDateRangeLabel(window)}>
         {statusChip}
       </ListRow>
       <View style={styles.notes}>
-        {task.dateNote && <AppText variant="small">{joinLabels(deadlineLabel, task.dateNote)}</AppText>}
+        {task.dateNote && <AppText variant="small">{task.dateNote}</AppText>}
         <AppText variant="caption" color="secondary">
           {getBasisLabel(task.windowAnchor, window)}
         </AppText>
