@@ -4,6 +4,7 @@ const POINT_SEPARATORS = { decimal: '.', group: ',' };
 
 const DAY_FIRST_PATTERNS = {
   shortDate: 'd\u00a0MMM',
+  chartDate: 'd\u00a0MMM',
   dayAndMonth: 'd\u00a0MMMM',
   fullDate: 'd MMMM yyyy',
   rangeStart: 'd\u00a0MMMM',
@@ -20,6 +21,7 @@ const DAY_FIRST_PATTERNS = {
 
 const YEAR_FIRST_PATTERNS = {
   shortDate: 'M月d日',
+  chartDate: 'M/d',
   dayAndMonth: 'M月d日',
   fullDate: 'yyyy年M月d日',
   rangeStart: 'yyyy年M月d日',
@@ -47,6 +49,7 @@ export const FORMAT_RULES = {
     patterns: {
       ...DAY_FIRST_PATTERNS,
       shortDate: 'd.\u00a0MMM',
+      chartDate: 'd.\u00a0MMM',
       dayAndMonth: 'd.\u00a0MMMM',
       fullDate: 'd. MMMM yyyy',
       rangeStart: 'd.\u00a0MMM',
@@ -94,6 +97,8 @@ export const FORMAT_RULES = {
     loadDateLocale: () => require('date-fns/locale/ar').ar,
     patterns: {
       ...DAY_FIRST_PATTERNS,
+      // On Android react-native-svg draws text glyph by glyph, which does not join Arabic letters.
+      chartDate: 'd/M',
       shortWeekdayDate: 'EEEE d MMM',
       weekdayDate: 'EEEE، d MMMM',
       fullWeekdayDate: 'EEEE، d MMMM yyyy',

@@ -25,12 +25,13 @@ const Tabs = memo(function Tabs() {
 });
 
 export function TabNavigator() {
+  const locale = useLocale();
   // The language changes in Settings, above the tabs, so the tabs follow after that screen has updated.
-  const language = useDeferredValue(useLocale().language);
+  const language = useDeferredValue(locale.language);
   useModulePreload();
 
   return (
-    <LocaleProvider language={language}>
+    <LocaleProvider language={language} isHyphenated={locale.isHyphenated}>
       <Tabs />
     </LocaleProvider>
   );

@@ -187,3 +187,12 @@ test('paging the calendar announces the new month to screen readers', async () =
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('February 2027');
 });
+
+test('a selected day lists its appointments by time alone', async () => {
+  await launchApp({ scenario: 'typical' });
+  await openTab('Calendar');
+
+  await pressDate('2027-01-11');
+
+  expect(screen.getByText(/^09:00/)).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { launchApp } from '../support/launchApp';
 import { enterQuery, launchLearn } from '../support/learnActions';
 import { press } from '../support/userActions';
 
@@ -32,4 +33,10 @@ test('speech gets the word without soft hyphens', async () => {
   await press(/^Listen/, { index: 0 });
 
   expect(services.speech.speak.mock.calls[0][0]).toMatch(/Mutterschaftsgeld$/);
+});
+
+test('with large text, long German words on a tab may break too', async () => {
+  await launchApp({ scenario: 'typical', language: 'de', ...LARGE_TEXT_OPTIONS });
+
+  expect(screen.queryAllByText(/\u00ad/)).not.toHaveLength(0);
 });

@@ -6,22 +6,22 @@ import { joinLabels } from '../../i18n/formats';
 import { ListRow } from '../ListRow';
 import { useDayLabel } from '../useDayLabel';
 
-/** An appointment that opens its detail screen. It takes the props of `ListRow`. */
-export function AppointmentRow({ appointment, ...rowProps }) {
+/** An appointment that opens its detail screen. It takes the props of `ListRow`. `isTimeOnly` omits the day. */
+export function AppointmentRow({ appointment, isTimeOnly = false, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getDayLabel = useDayLabel();
   const { id, type, title, startAt, location } = appointment;
-  const dayAndTime = t('common.dayAndTime', {
-    day: getDayLabel(toDateString(startAt)),
-    time: toTimeString(startAt),
-  });
+  const time = toTimeString(startAt);
+  const startLabel = isTimeOnly
+    ? time
+    : t('common.dayAndTime', { day: getDayLabel(toDateString(startAt)), time });
 
   return (
     <ListRow
       {...APPOINTMENT_APPEARANCES[type]}
       title={title}
-      subtitle={joinLabels(dayAndTime, location)}
+      subtitle={joinLabels(startLabel, location)}
       onPress={() => navigation.navigate('Appointment', { id })}
       {...rowProps}
     />

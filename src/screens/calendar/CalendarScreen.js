@@ -33,7 +33,7 @@ export function CalendarScreen({ navigation }) {
   }
 
   function renderRow(row) {
-    if (row.appointment) return <AppointmentRow appointment={row.appointment} />;
+    if (row.appointment) return <AppointmentRow appointment={row.appointment} isTimeOnly={row.isTimeOnly} />;
     if (row.milestone) return <MilestoneRow milestone={row.milestone} subtitle={row.subtitle} />;
     if (row.orphanedNote) return <OrphanedNoteRow orphanedNote={row.orphanedNote} />;
     return (

@@ -41,7 +41,10 @@ export function useAgendaSections({ month, selectedDate }) {
   function createDaySection() {
     const age = getVisibleGestationalAge(profile, selectedDate);
     const dayMilestones = monthMilestones.filter(({ date }) => date === selectedDate);
-    const rows = [...dayAppointments.map(toAppointmentRow), ...dayMilestones.map(toMilestoneRow)];
+    const rows = [
+      ...dayAppointments.map((appointment) => ({ ...toAppointmentRow(appointment), isTimeOnly: true })),
+      ...dayMilestones.map(toMilestoneRow),
+    ];
     return {
       id: 'day',
       title: getDayLabel(selectedDate),

@@ -23,7 +23,7 @@ export function useLogLabels() {
     /** Returns "SSW 20+0", or null where no pregnancy week is shown. */
     getWeekLabel(date) {
       const age = getVisibleGestationalAge(profile, date);
-      return age && formatGestationalAge(age);
+      return age && formatGestationalAge(age).replace(' ', '\u00a0');
     },
 
     getDurationLabel(durationSec) {

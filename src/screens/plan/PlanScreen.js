@@ -18,6 +18,7 @@ import { isAfterBirthStage } from '../../domain/pregnancyStage';
 import { usePlanItems } from '../../store/planStore';
 import { usePregnancyStage } from '../../store/profileStore';
 import { PathSelector } from './PathSelector';
+import { SetDueDateCard } from './SetDueDateCard';
 
 const renderTaskRow = (item) => <TaskRow item={item} />;
 const renderListItem = ({ item }) => <SectionListItem item={item} renderRow={renderTaskRow} />;
@@ -79,6 +80,7 @@ export function PlanScreen({ navigation }) {
           )
         }
       />
+      {stage === 'noDate' && <SetDueDateCard tone="blue" />}
       {hasPregnancyEnded ? (
         <SupportCards />
       ) : (

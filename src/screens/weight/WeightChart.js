@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
@@ -12,7 +11,7 @@ const CHART_HEIGHT = 190;
 /** The chart reaches into the card's padding, because it brings a margin of its own. */
 const CHART_OUTSET = 10;
 const WEIGHT_AXIS_WIDTH = 60;
-const DATE_LABEL_WIDTH = 72;
+const DATE_LABEL_WIDTH = 64;
 const MAX_DOT_COUNT = 24;
 
 const SERIES = [{ yKey: 'kg', color: TONES.violet.color, strokeWidth: 3 }];
@@ -37,7 +36,7 @@ function createChartTheme(script) {
 /** The line through `points` on a time axis, which runs left to right in every language. */
 export function WeightChart({ points, selectedPoint, onSelect }) {
   const { t } = useTranslation();
-  const { script, isRightToLeft, formatDate, formatNumber } = useLocale();
+  const { script, formatDate, formatNumber } = useLocale();
   const { getWeightLabel } = useLogLabels();
   const width = useWindowDimensions().width - 4 * SPACING.lg + 2 * CHART_OUTSET;
   // The library spaces labels by index, which lets them overlap on an uneven time axis.
@@ -51,9 +50,8 @@ export function WeightChart({ points, selectedPoint, onSelect }) {
 
   /** An unlabelled point repeats the previous label, which the 'skip' strategy then does not draw. */
   function formatDateLabel(_, index) {
-    const { date, time } = points[labelledIndexes.findLast((labelledIndex) => labelledIndex <= index)];
-    // On Android react-native-svg draws text glyph by glyph, which does not join Arabic letters.
-    return isRightToLeft ? lightFormat(time, 'd/M') : formatDate(date, 'shortDate');
+    const { date } = points[labelledIndexes.findLast((labelledIndex) => labelledIndex <= index)];
+    return formatDate(date, 'chartDate');
   }
 
   return (
