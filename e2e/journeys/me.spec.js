@@ -110,7 +110,7 @@ test('acceptance check 10: seven taps are saved with their duration and without 
   await app.press('Finish');
 
   await expect(app.getText('7 movements')).toBeVisible();
-  await expect(page.getByText(/^09:0\d • (\d+ min )?\d+ s$/)).toBeVisible();
+  await expect(page.getByText(/^09:0\d\s• (\d+ min )?\d+ s$/)).toBeVisible();
   await expect(app.getText('This log gives no assessment')).toBeVisible();
   await expect(page.getByText(/\b(normal|healthy|goal|well done)\b/i).filter({ visible: true })).toHaveCount(
     0,

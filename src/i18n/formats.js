@@ -16,7 +16,7 @@ export function formatOrdinalWeek({ week }) {
 
 /** Joins the parts of a caption and omits the empty ones. */
 export function joinLabels(...labels) {
-  return labels.filter(Boolean).join(' • ');
+  return labels.filter(Boolean).join('\u00a0• ');
 }
 
 /** Returns the date and number formatters of `language`. */

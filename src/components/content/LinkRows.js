@@ -18,7 +18,7 @@ export function LinkRow({ resource }) {
       icon="bank-outline"
       tone="grey"
       title={resource.title}
-      subtitle={`${resource.organisation} • ${languageNames.join(t('common.listSeparator'))}`}
+      subtitle={`${resource.organisation}\n${languageNames.join(t('common.listSeparator'))}`}
       trailingIcon="open-in-new"
       onPress={() => openLink(resource.url)}
     />

@@ -60,7 +60,7 @@ export function UltrasoundMeasurementsDiagram() {
 const styles = StyleSheet.create({
   view: { gap: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: 1, borderColor: COLORS.divider },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
-  legend: { flexGrow: 1, flexBasis: 140, gap: SPACING.xxs },
+  legend: { flexGrow: 1, flexBasis: 100, gap: SPACING.sm },
   entry: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
   entryHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

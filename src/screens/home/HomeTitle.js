@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TabTitle } from '../../components/TabTitle';
+import { useIsNarrowWindow } from '../../components/windowLayout';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useToday } from '../../store/clockStore';
 
@@ -10,6 +11,7 @@ export function HomeTitle({ title }) {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <TabTitle
@@ -19,7 +21,7 @@ export function HomeTitle({ title }) {
         <Button
           variant="pill"
           tone="coral"
-          icon="phone-outline"
+          icon={isNarrowWindow ? undefined : 'phone-outline'}
           label={t('home.help.button')}
           onPress={() => navigation.navigate('Help')}
         />
