@@ -182,12 +182,22 @@ describe.each([
 });
 
 test('the weeks of a task with a deadline do not reach past it', async () => {
-  await launchApp({ scenario: 'born' });
+  await launchApp({ scenario: 'pastDue' });
 
   await openTab('Plan');
 
   const { title } = getRecord('tasks', 'register-birth', 'en');
   expect(screen.getByRole('button', { name: new RegExp(title) })).toHaveTextContent(/Baby's week 1(?![–\d])/);
+});
+
+test('after the birth, an exact deadline replaces the weeks', async () => {
+  await launchApp({ scenario: 'born' });
+
+  await openTab('Plan');
+
+  const row = screen.getByRole('button', { name: /U2 checkup/ });
+  expect(row).toHaveTextContent(/by 14 Jan/);
+  expect(row).not.toHaveTextContent(/Baby's week/);
 });
 
 test('Home names the last day of a deadline whose window has not begun', async () => {

@@ -30,12 +30,12 @@ export function useTaskLabels() {
 
   /**
    * Returns the window in weeks of pregnancy, or in weeks of life (from 1) for a task that counts from birth.
-   * Returns null for an open task whose pregnancy weeks a recorded birth has made obsolete, and for a
-   * window that ends at a deadline in its first week of life.
+   * Returns null for a deadline in the first week of life and, after the birth, for an open task that counts
+   * pregnancy weeks or has an exact deadline.
    */
   function getWeeksLabel({ task, status, window }) {
     const isAfterBirth = task.windowAnchor === 'birthDate';
-    if (isBorn && !isAfterBirth && status === 'open') return null;
+    if (isBorn && status === 'open' && (!isAfterBirth || task.deadlineId)) return null;
 
     const weekOffset = isAfterBirth ? DUE_WEEK - 1 : 0;
     // A deadline falls inside its week of life, so naming that week would promise days that are too late.
