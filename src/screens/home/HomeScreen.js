@@ -6,7 +6,7 @@ import { usePregnancyStage, useProfile } from '../../store/profileStore';
 import { BabyOverview } from './BabyOverview';
 import { CurrentMilestones } from './CurrentMilestones';
 import { HomeShortcuts } from './HomeShortcuts';
-import { NextAppointmentCard, NoAppointmentCard } from './NextAppointmentCard';
+import { NextAppointmentCard } from './NextAppointmentCard';
 import { NextSteps } from './NextSteps';
 import { NoDateOverview } from './NoDateOverview';
 import { PregnancyOverview } from './PregnancyOverview';
@@ -32,19 +32,20 @@ export function HomeScreen() {
   return (
     <Screen key={stage} isTab>
       <Overview stage={stage} />
-      <NextAppointmentCard />
-      {hasPlan && !isTailored && (
-        <RowGroup>
-          <TailoringRow />
-        </RowGroup>
-      )}
-      {hasPlan && <NextSteps stage={stage} />}
-      <NoAppointmentCard />
+      <NextAppointmentCard hasEmptyState={!hasPlan} />
       {hasPlan && (
-        <BelowTheFold>
-          <CurrentMilestones />
-          <HomeShortcuts stage={stage} />
-        </BelowTheFold>
+        <>
+          {!isTailored && (
+            <RowGroup>
+              <TailoringRow />
+            </RowGroup>
+          )}
+          <NextSteps stage={stage} />
+          <BelowTheFold>
+            <CurrentMilestones />
+            <HomeShortcuts stage={stage} />
+          </BelowTheFold>
+        </>
       )}
     </Screen>
   );

@@ -7,34 +7,35 @@ import { RowGroup } from '../../components/RowGroup';
 import { toDateString } from '../../domain/calendarDate';
 import { useNextAppointment } from '../../store/appointmentStore';
 
-export function NextAppointmentCard() {
-  const appointment = useNextAppointment();
-  if (!appointment) return null;
+export function AddAppointmentRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
 
   return (
-    <RowGroup>
-      <AppointmentRow
-        appointment={appointment}
-        picture={<DateTile date={toDateString(appointment.startAt)} />}
-      />
-    </RowGroup>
+    <ListRow
+      icon="calendar-plus"
+      title={t('calendar.addAppointment')}
+      subtitle={t('home.noAppointment')}
+      onPress={() => navigation.navigate('AppointmentForm')}
+    />
   );
 }
 
-/** Shown while no appointment is ahead. */
-export function NoAppointmentCard() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  if (useNextAppointment()) return null;
+/** Without an appointment it offers to add one if `hasEmptyState`, and otherwise renders nothing. */
+export function NextAppointmentCard({ hasEmptyState }) {
+  const appointment = useNextAppointment();
+  if (!appointment && !hasEmptyState) return null;
 
   return (
     <RowGroup>
-      <ListRow
-        icon="calendar-plus"
-        title={t('calendar.addAppointment')}
-        subtitle={t('home.noAppointment')}
-        onPress={() => navigation.navigate('AppointmentForm')}
-      />
+      {appointment ? (
+        <AppointmentRow
+          appointment={appointment}
+          picture={<DateTile date={toDateString(appointment.startAt)} />}
+        />
+      ) : (
+        <AddAppointmentRow />
+      )}
     </RowGroup>
   );
 }
