@@ -5,12 +5,15 @@ import { AppText } from '../AppText';
 import { useIsSingleColumn } from '../windowLayout';
 import { RichText } from './RichText';
 
-/** In a single-column layout the cells of each row stack, and one header names them in order. */
+/** The markup length above which a cell would wrap into a tall, narrow strip. */
+const MAX_COLUMN_CELL_LENGTH = 120;
+
+/** With long cells or in a single-column layout, the cells of each row stack, and one header names them in order. */
 export function Table({ columns, rows, tone }) {
-  const isSingleColumn = useIsSingleColumn();
-  const headers = isSingleColumn ? [joinLabels(...columns)] : columns;
-  const rowStyle = [styles.row, isSingleColumn && styles.stackedRow];
-  const cellStyle = !isSingleColumn && styles.cell;
+  const isStacked = useIsSingleColumn() || rows.flat().some((cell) => cell.length > MAX_COLUMN_CELL_LENGTH);
+  const headers = isStacked ? [joinLabels(...columns)] : columns;
+  const rowStyle = [styles.row, isStacked && styles.stackedRow];
+  const cellStyle = !isStacked && styles.cell;
 
   return (
     <View role="table" style={styles.table}>
