@@ -35,7 +35,7 @@ function Countdown({ remainingDayCount, dueDate, isStacked }) {
           </AppText>
         )}
         <AppText variant="caption" color="secondary">
-          {t('home.dueOn', { date: formatDate(dueDate, 'dayAndMonth') })}
+          {t('home.dueOn', { date: formatDate(dueDate, 'shortDate') })}
         </AppText>
       </View>
     </Touchable>
