@@ -63,7 +63,7 @@ test("acceptance check 8: after both edit a title, the partner later, both show 
   await renameAppointment(partner, 'Scan', 'Title by partner');
 
   await connectApps({ mother, partner });
-  expect(mother.view.getByText('Before: Title by mother')).toBeOnTheScreen();
+  expect(mother.view.getByText('Previously: Title by mother')).toBeOnTheScreen();
   await closeResults({ mother, partner });
 
   for (const app of [mother, partner]) {
@@ -95,7 +95,7 @@ test('a changed due date is listed first, with its old and new value', async () 
   const texts = apps.partner.view.getAllByText(new RegExp(`2027|${MIDWIFE_TASK_TITLE}`));
   expect(texts).toHaveLength(3);
   expect(texts[0]).toHaveTextContent('2 June 2027');
-  expect(texts[1]).toHaveTextContent('Before: 30 May 2027');
+  expect(texts[1]).toHaveTextContent('Previously: 30 May 2027');
 });
 
 test('a title with SQL, markup and interpolation syntax syncs as typed', async () => {
@@ -105,7 +105,7 @@ test('a title with SQL, markup and interpolation syntax syncs as typed', async (
 
   await connectApps(apps);
 
-  expect(apps.mother.view.getByText(`Before: ${title}`)).toBeOnTheScreen();
+  expect(apps.mother.view.getByText(`Previously: ${title}`)).toBeOnTheScreen();
 });
 
 test('an appointment that the partner deleted keeps its private note until it is dismissed', async () => {
@@ -139,8 +139,8 @@ test('a moved appointment shows its old time and its old location', async () => 
   await connectApps(apps);
 
   expect(apps.partner.view.getByText('Wed 20 Jan, 10:00 • Klinikum')).toBeOnTheScreen();
-  expect(apps.partner.view.getByText('Before: Tue 19 Jan, 16:30')).toBeOnTheScreen();
-  expect(apps.partner.view.getByText('Before: no location')).toBeOnTheScreen();
+  expect(apps.partner.view.getByText('Previously: Tue 19 Jan, 16:30')).toBeOnTheScreen();
+  expect(apps.partner.view.getByText('Previously: no location')).toBeOnTheScreen();
 });
 
 test("a task that the partner completed counts in the other phone's plan at once", async () => {
