@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useIsMotionReduced } from '../components/useIsMotionReduced';
 
 const Stack = createStackNavigator();
 
@@ -8,7 +8,7 @@ const getRouteId = ({ params }) => params?.id;
 
 /** A stack of `routes`, which maps each route name to a function that loads its screen on first use. */
 export function StackNavigator({ routes }) {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const screenOptions = {
     headerShown: false,
     cardStyle: { flex: 1 },

@@ -9,7 +9,6 @@ const MODULE_LOADERS = [
   () => require('react-native-calendars').Calendar,
   () => require('../domain/appointmentSchema'),
   () => require('formik').useFormik,
-  () => require('react-native-chart-kit/v2').LineChart,
 ];
 
 /** Evaluates those libraries one at a time after Home has appeared, so that no tap has to wait for one. */

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Illustration } from '../../components/Illustration';
+import { useIsMotionReduced } from '../../components/useIsMotionReduced';
 import { NIGHT_COLORS, RADII, SPACING, STORY_FONT_SIZES, TONES } from '../../constants/theme';
 import { STORY_COVERS } from '../../data/illustrations/storyImages';
 import { useStoryFontSize } from './useStoryFontSize';
@@ -10,7 +10,7 @@ import { useStoryFontSize } from './useStoryFontSize';
 /** The cover, title and paragraphs of `story`. The paragraph at `currentIndex` is highlighted and scrolled to. */
 export function StoryText({ story, currentIndex }) {
   const fontSize = useStoryFontSize();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef(null);
   const paragraphOffsetsRef = useRef([]);
   const textStyle = { fontSize, lineHeight: Math.round(fontSize * STORY_FONT_SIZES.lineHeightFactor) };

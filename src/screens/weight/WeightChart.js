@@ -7,7 +7,6 @@ import { getLabelledIndexes, getWeightAxisRange } from '../../domain/weightChart
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useLogLabels } from '../me/useLogLabels';
 
-const CHART_HEIGHT = 190;
 /** The chart reaches into the card's padding, because it brings a margin of its own. */
 const CHART_OUTSET = 10;
 const WEIGHT_AXIS_WIDTH = 60;
@@ -34,7 +33,7 @@ function createChartTheme(script) {
 }
 
 /** The line through `points` on a time axis, which runs left to right in every language. */
-export function WeightChart({ points, selectedPoint, onSelect }) {
+export function WeightChart({ points, height, selectedPoint, onSelect }) {
   const { t } = useTranslation();
   const { script, formatDate, formatNumber } = useLocale();
   const { getWeightLabel } = useLogLabels();
@@ -61,7 +60,7 @@ export function WeightChart({ points, selectedPoint, onSelect }) {
         xKey="time"
         series={SERIES}
         width={width}
-        height={CHART_HEIGHT}
+        height={height}
         theme={createChartTheme(script)}
         yDomain={getWeightAxisRange(points)}
         area

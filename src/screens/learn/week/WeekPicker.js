@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
+import { useIsMotionReduced } from '../../../components/useIsMotionReduced';
 import { COLORS, RADII, SPACING, TONES } from '../../../constants/theme';
 import { useLocale } from '../../../i18n/LocaleProvider';
 import { useRecords } from '../../../store/contentHooks';
@@ -37,7 +37,7 @@ function WeekOption({ week, isSelected, isCurrent, onPress }) {
 export function WeekPicker({ selectedWeek, currentWeek, onSelect }) {
   const { t } = useTranslation();
   const { isRightToLeft } = useLocale();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef(null);
   const hasScrolledRef = useRef(false);
   const [viewportWidth, setViewportWidth] = useState(0);
