@@ -1,8 +1,14 @@
+const INACTIVE_SCREEN_CSS = `
+  [inert] { visibility: hidden !important; }
+  [style*='display: none']:has(> [inert]) { display: flex !important; pointer-events: none; }
+`;
+
 /**
- * Takes inactive screens out of the focus order, as a phone does. React Navigation only sets `aria-hidden` on
- * them in a browser. Unlike `display: none`, `inert` keeps their layout, which virtualized lists measure.
+ * Treats inactive screens as a phone does: invisible and out of the focus order, but with their layout, which
+ * virtualized lists measure. In a browser React Navigation sets `aria-hidden`, and in a stack `display: none`.
  */
 export function makeInactiveScreensInert() {
+  document.head.append(Object.assign(document.createElement('style'), { textContent: INACTIVE_SCREEN_CSS }));
   const observer = new MutationObserver((mutations) => {
     for (const { target } of mutations) target.inert = target.ariaHidden === 'true';
   });

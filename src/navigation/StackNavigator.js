@@ -3,6 +3,12 @@ import { useIsMotionReduced } from '../components/useIsMotionReduced';
 
 const Stack = createStackNavigator();
 
+/**
+ * Without an animation the stack would hide a detached screen with `display: none`. A list there measures its
+ * rows as empty and then renders all of them.
+ */
+const REDUCED_MOTION_OPTIONS = { animation: 'none', detachPreviousScreen: false };
+
 /** A screen for another record opens on top of the current one, instead of replacing its parameters. */
 const getRouteId = ({ params }) => params?.id;
 
@@ -12,7 +18,7 @@ export function StackNavigator({ routes }) {
   const screenOptions = {
     headerShown: false,
     cardStyle: { flex: 1 },
-    ...(isMotionReduced && { animation: 'none' }),
+    ...(isMotionReduced && REDUCED_MOTION_OPTIONS),
   };
 
   return (

@@ -1,7 +1,13 @@
-import { act, renderHook } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, renderHook, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useIsMotionReduced } from '../../src/components/useIsMotionReduced';
-import { advanceTime } from '../support/launchApp';
+import { advanceTime, launchApp } from '../support/launchApp';
+import { openTab, press } from '../support/userActions';
+
+function hasLayout(element) {
+  if (!element) return true;
+  return StyleSheet.flatten(element.props.style)?.display !== 'none' && hasLayout(element.parent);
+}
 
 test("motion is reduced if the phone's setting is on", async () => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
@@ -20,4 +26,14 @@ test('motion is reduced once the setting is turned on while the app runs', async
   act(() => notifyChange(true));
 
   expect(result.current).toBe(true);
+});
+
+test('with reduced motion, a list keeps its layout under another screen', async () => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+  await launchApp({ scenario: 'typical' });
+  await openTab('Calendar');
+
+  await press('Add appointment');
+
+  expect(hasLayout(screen.getByText('Coming up', { includeHiddenElements: true }))).toBe(true);
 });
