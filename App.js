@@ -6,9 +6,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ICON_FONT_ASSETS } from './src/components/Icon';
-import { useHasShortLines } from './src/components/windowLayout';
+import { useHasLargeText, useHasShortLines } from './src/components/windowLayout';
 import { FONT_ASSETS } from './src/constants/fonts';
+import { isRightToLeftLanguage } from './src/constants/languages';
 import { ServicesContext } from './src/context/ServicesContext';
+import { getMinHyphenatedLength } from './src/i18n/hyphenation';
 import { LocaleProvider, useLocale } from './src/i18n/LocaleProvider';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { AppErrorScreen } from './src/screens/error/AppErrorScreen';
@@ -34,8 +36,15 @@ function AppContent({ session }) {
 }
 
 function LocalizedApp({ session }) {
+  const language = usePreference('language');
+  const minHyphenatedLength = getMinHyphenatedLength({
+    hasShortLines: useHasShortLines(),
+    hasLargeText: useHasLargeText(),
+    isRightToLeft: isRightToLeftLanguage(language),
+  });
+
   return (
-    <LocaleProvider language={usePreference('language')} isHyphenated={useHasShortLines()}>
+    <LocaleProvider language={language} minHyphenatedLength={minHyphenatedLength}>
       <AppContent session={session} />
     </LocaleProvider>
   );

@@ -34,10 +34,13 @@ function isolateChildren(children, isGerman) {
 export function AppText({ variant, weight, color, isCentered, isGerman, style, children, ...textProps }) {
   const locale = useLocale();
   const isNested = useContext(IsNestedContext);
-  const text = locale.isHyphenated ? mapStrings(children, insertSoftHyphens) : children;
+  const isHyphenated = locale.minHyphenatedLength !== null;
+  const text = isHyphenated
+    ? mapStrings(children, (child) => insertSoftHyphens(child, locale.minHyphenatedLength))
+    : children;
   const content = locale.isRightToLeft ? isolateChildren(text, isGerman) : text;
   // A nested span adds its own soft hyphens, but only its paragraph can enable them.
-  const needsHyphenation = locale.isHyphenated && (typeof text !== 'string' || hasSoftHyphen(text));
+  const needsHyphenation = isHyphenated && (typeof text !== 'string' || hasSoftHyphen(text));
 
   return (
     <Text

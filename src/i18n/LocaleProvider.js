@@ -6,8 +6,8 @@ import { createFormats } from './formats';
 
 const LocaleContext = createContext(null);
 
-/** `isHyphenated` makes `AppText` add soft hyphens to long German words. */
-export function LocaleProvider({ language, isHyphenated = false, children }) {
+/** `minHyphenatedLength` makes `AppText` add soft hyphens to German words of that many letters. */
+export function LocaleProvider({ language, minHyphenatedLength = null, children }) {
   const i18n = useMemo(() => createI18n(language), [language]);
   const locale = useMemo(() => {
     const isRightToLeft = isRightToLeftLanguage(language);
@@ -16,10 +16,10 @@ export function LocaleProvider({ language, isHyphenated = false, children }) {
       script: LANGUAGES[language].script,
       isRightToLeft,
       direction: isRightToLeft ? 'rtl' : 'ltr',
-      isHyphenated,
+      minHyphenatedLength,
       ...createFormats(language),
     };
-  }, [language, isHyphenated]);
+  }, [language, minHyphenatedLength]);
 
   return (
     <I18nextProvider i18n={i18n}>
@@ -28,7 +28,7 @@ export function LocaleProvider({ language, isHyphenated = false, children }) {
   );
 }
 
-/** Returns `{ language, script, isRightToLeft, direction, isHyphenated, formatDate, formatNumber, formatEuros }`. */
+/** Returns `{ language, script, isRightToLeft, direction, minHyphenatedLength }` and the formatters of formats.js. */
 export function useLocale() {
   return useContext(LocaleContext);
 }

@@ -1,9 +1,12 @@
 const SOFT_HYPHEN = '\u00ad';
-const LONG_WORDS = /[a-zäöüß]{11,}/gi;
+const WORDS = /[a-zäöüß]+/gi;
+const MIN_WORD_LENGTH = 11;
+/** The halves of a German word land far apart in Arabic, so only a word that may exceed a line breaks there. */
+const MIN_RIGHT_TO_LEFT_WORD_LENGTH = 24;
 
 /** A long word may break after these parts of German compounds, if at least four letters follow. */
 const LEADING_PARTS = `
-  allein antrags arbeitgeber arbeits aufenthalts aufnahme ausländer baby begleit bett blau bundes butter
+  allein antrags arbeitgeber arbeits aufenthalts aufnahme ausländer baby begleit bett blauschimmel bundes butter
   chorion chromosomen doppler durchschnitts eltern erwerbs familien feiertags frauen geburts gehalts geld
   gemeinde general geschlechts gesichts glukose grund hebammen heits intensiv internet kalender keits
   kinder kinds klinik kranken lebens lieblings mehrlings mutter nacken namens neugeborenen nieder personal
@@ -30,9 +33,15 @@ function hyphenateWord(word) {
   return word.replace(BREAK_AFTER, `$&${SOFT_HYPHEN}`).replace(BREAK_BEFORE, `$&${SOFT_HYPHEN}`);
 }
 
-/** Returns `text` with soft hyphens between the parts of its long German compounds. */
-export function insertSoftHyphens(text) {
-  return text.replace(LONG_WORDS, hyphenateWord);
+/** Returns the letter count from which words are hyphenated, or null if lines are long enough for all. */
+export function getMinHyphenatedLength({ hasShortLines, hasLargeText, isRightToLeft }) {
+  if (!hasShortLines) return null;
+  return isRightToLeft && !hasLargeText ? MIN_RIGHT_TO_LEFT_WORD_LENGTH : MIN_WORD_LENGTH;
+}
+
+/** Returns `text` with soft hyphens inside its German compounds of at least `minWordLength` letters. */
+export function insertSoftHyphens(text, minWordLength = MIN_WORD_LENGTH) {
+  return text.replace(WORDS, (word) => (word.length >= minWordLength ? hyphenateWord(word) : word));
 }
 
 export function hasSoftHyphen(text) {

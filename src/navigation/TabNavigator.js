@@ -31,7 +31,7 @@ export function TabNavigator() {
   useModulePreload();
 
   return (
-    <LocaleProvider language={language} isHyphenated={locale.isHyphenated}>
+    <LocaleProvider language={language} minHyphenatedLength={locale.minHyphenatedLength}>
       <Tabs />
     </LocaleProvider>
   );

@@ -5,7 +5,7 @@ import { createFormats } from '../../src/i18n/formats';
 
 test.each([
   ['en', '30 May 2027'],
-  ['de', '30. Mai 2027'],
+  ['de', '30.\u00a0Mai 2027'],
   ['zh-Hans', '2027年5月30日'],
   ['fr', '30 mai 2027'],
   ['ja', '2027年5月30日'],
@@ -58,4 +58,8 @@ test("a user's text stays text inside a translation", () => {
   expect(createI18n('en').t('home.nothingDue.next', { date: '1 May', title })).toBe(
     `Next, from 1 May: ${title}`,
   );
+});
+
+test('"SSW" stays before its week in Arabic text when a no-break space joins them', () => {
+  expect(isolateDigitGroups('اليوم SSW\u00a020+3')).toBe('اليوم \u2066SSW\u00a020+3\u2069');
 });

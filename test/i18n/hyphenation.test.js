@@ -1,5 +1,5 @@
 import { getRecords } from '../../src/data/content';
-import { insertSoftHyphens } from '../../src/i18n/hyphenation';
+import { getMinHyphenatedLength, insertSoftHyphens } from '../../src/i18n/hyphenation';
 
 const MAX_TERM_PART_LENGTH = 15;
 
@@ -24,4 +24,16 @@ test(`no glossary term has more than ${MAX_TERM_PART_LENGTH} letters without a b
   );
 
   expect(parts.filter((part) => part.length > MAX_TERM_PART_LENGTH)).toEqual([]);
+});
+
+test('in Arabic at a regular text size, only a word that may exceed a line is hyphenated', () => {
+  const minWordLength = getMinHyphenatedLength({
+    hasShortLines: true,
+    hasLargeText: false,
+    isRightToLeft: true,
+  });
+
+  const text = insertSoftHyphens('Mutterschutz Schwangerschaftsberatungsstelle', minWordLength);
+
+  expect(text.replaceAll('\u00ad', '|')).toBe('Mutterschutz Schwanger|schafts|beratungs|stelle');
 });
