@@ -22,7 +22,7 @@ function PastDueArticleRow() {
   return <ArticleRow article={article} subtitle={t('home.stillPregnant')} />;
 }
 
-function TermRows({ isDue }) {
+function TermRows({ isPastDue }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -35,7 +35,7 @@ function TermRows({ isDue }) {
         subtitle={t('home.birthPrompt.subtitle')}
         onPress={() => navigation.navigate('Birth')}
       />
-      {isDue && <PastDueArticleRow />}
+      {isPastDue && <PastDueArticleRow />}
     </RowGroup>
   );
 }
@@ -71,7 +71,7 @@ export function PregnancyOverview({ stage }) {
       <CountdownCard age={age} dueDate={dueDate} />
       {stage === 'dateTooFar' && <DateNotice noticeId="checkDate" />}
       {stage === 'pregnant' && age.week < FIRST_ILLUSTRATED_WEEK && <DateNotice noticeId="earlyWeeks" />}
-      {age.week >= FIRST_TERM_WEEK && <TermRows isDue={stage !== 'pregnant'} />}
+      {age.week >= FIRST_TERM_WEEK && <TermRows isPastDue={stage === 'pastDue'} />}
     </>
   );
 }

@@ -20,7 +20,7 @@ export function GroupFilter({ groups, ...choiceProps }) {
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      persistentScrollbar
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={styles.content}
@@ -32,5 +32,5 @@ export function GroupFilter({ groups, ...choiceProps }) {
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -SPACING.lg },
-  content: { paddingHorizontal: SPACING.lg },
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { splitKeyDates } from '../../domain/keyDates';
 import { useToday } from '../../store/clockStore';
@@ -16,7 +17,7 @@ function PastDatesToggle({ pastDates, isExpanded, onPress }) {
       <ListRow
         title={t('plan.keyDates.past')}
         subtitle={overdueCount > 0 && t('plan.overdueSummary.title', { count: overdueCount })}
-        trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
         aria-expanded={isExpanded}
         onPress={onPress}
       />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -8,35 +7,30 @@ import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
 import { useTaskLabels } from '../../components/tasks/useTaskLabels';
 import { SPACING } from '../../constants/theme';
+import { SetDueDateCard } from './SetDueDateCard';
 
 /** A bundled task's window as calendar dates, its status, and what the dates are counted from. */
 export function TaskDateCard({ item, tone }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { getStatusChipProps, getDateRangeLabel, getBasisLabel } = useTaskLabels();
   const { window, task } = item;
   const statusChip = <Chip {...getStatusChipProps(item)} style={styles.chip} />;
 
   if (!window) {
     return (
-      <Card tone={tone} hasPadding={false}>
-        <ListRow
-          icon="calendar-edit"
-          tone={tone}
-          title={t('home.noDate.action')}
-          subtitle={t('plan.task.noDate')}
-          onPress={() => navigation.navigate('DueDateSettings')}
-        >
-          {item.status !== 'open' && statusChip}
-        </ListRow>
-      </Card>
+      <SetDueDateCard tone={tone} subtitle={t('plan.task.noDate')}>
+        {item.status !== 'open' && statusChip}
+      </SetDueDateCard>
     );
   }
+
+  // The chip of an upcoming task only repeats the dates of the title.
+  const isChipRedundant = item.timing === 'upcoming' && !window.isProvisional;
 
   return (
     <Card tone={tone} hasPadding={false}>
       <ListRow picture={<DateTile date={window.endDate} tone={tone} />} title={getDateRangeLabel(window)}>
-        {statusChip}
+        {!isChipRedundant && statusChip}
       </ListRow>
       <View style={styles.notes}>
         {task.dateNote && <AppText variant="small">{task.dateNote}</AppText>}
