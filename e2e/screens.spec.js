@@ -2,6 +2,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { SCREENS } from './screens';
+import { collectErrors } from './support/collectErrors';
 import { findLayoutProblems, findRawKeys, findSmallTargets } from './support/pageChecks';
 import { openApp } from './support/previewApp';
 
@@ -17,18 +18,6 @@ const SETUPS = [
   { language: 'zh-Hans', viewport: REGULAR_VIEWPORT },
   { language: 'ja', viewport: REGULAR_VIEWPORT },
 ];
-
-/** Returns an array that collects console errors, uncaught errors and requests to another host. */
-function collectErrors(page, baseURL) {
-  const errors = [];
-  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-  page.on('pageerror', (error) => errors.push(error.message));
-  page.on('request', (request) => {
-    const url = request.url();
-    if (/^https?:/.test(url) && !url.startsWith(baseURL)) errors.push(`Request to ${url}`);
-  });
-  return errors;
-}
 
 async function findAxeViolations(page) {
   const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();

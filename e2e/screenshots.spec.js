@@ -1,8 +1,9 @@
 // Writes screenshots/<language>-<viewport>/<name>.png, and <name>.full.png for a screen that scrolls.
 // LANGUAGES=de,ar, VIEWPORT=320x568 and TEXT_SCALE=2 narrow or change the run.
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { LANGUAGE_CODES } from '../src/constants/languages';
 import { SCREENS } from './screens';
+import { collectErrors } from './support/collectErrors';
 import { openApp } from './support/previewApp';
 import { applyTextScale } from './support/textScale';
 
@@ -27,7 +28,8 @@ test.use({ viewport: { width, height } });
 
 for (const language of languages) {
   for (const { name, options, open } of SCREENS) {
-    test(`${name} ${language}`, async ({ page }) => {
+    test(`${name} ${language}`, async ({ page, baseURL }) => {
+      const errors = collectErrors(page, baseURL);
       const basePath = `screenshots/${language}-${viewportName}${scaleSuffix}/${name}`;
       if (textScale !== 1) await page.addInitScript(applyTextScale, textScale);
       const app = await openApp(page, { ...options, language, fontScale: textScale });
@@ -36,10 +38,12 @@ for (const language of languages) {
       await page.screenshot({ path: `${basePath}.png` });
 
       const hiddenHeight = await page.evaluate(measureHiddenHeight);
-      if (hiddenHeight === 0) return;
-      await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, MAX_FULL_HEIGHT) });
-      await app.waitUntilSettled();
-      await page.screenshot({ path: `${basePath}.full.png` });
+      if (hiddenHeight > 0) {
+        await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, MAX_FULL_HEIGHT) });
+        await app.waitUntilSettled();
+        await page.screenshot({ path: `${basePath}.full.png` });
+      }
+      expect(errors).toEqual([]);
     });
   }
 }

@@ -143,3 +143,15 @@ for (const { logTitle, oldestDayLabel } of [
     }).toPass({ intervals: [0], timeout: 60_000 });
   });
 }
+
+test('a list survives a resize while it is still opening on a slow device', async ({ page }) => {
+  const app = await openApp(page, { scenario: 'typical' });
+  await app.openTab('Me');
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+
+  await app.press('Weight');
+  for (const height of [1100, 844, 1100]) await page.setViewportSize({ width: 390, height });
+
+  await expect(app.getText('63.8 kg')).toBeVisible();
+});

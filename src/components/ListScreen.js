@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
+import { NextFrame } from './NextFrame';
 import { ScreenFrame, useContentPadding } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -67,15 +67,12 @@ export function ListScreen({
     />
   );
 
-  // The list updates after the urgent part of a change: a keystroke, or the closing of a form above it.
-  const list = useDeferredValue(
-    renderList(),
-    renderList(getFirstPaintProps(listProps.data, initialItemCount)),
-  );
+  const firstPaintList = renderList(getFirstPaintProps(listProps.data, initialItemCount));
 
+  // The list updates after the urgent part of a change: a keystroke, or the closing of a form above it.
   return (
     <ScreenFrame header={header} footer={footer} overlay={overlay}>
-      {list}
+      <NextFrame initialChildren={firstPaintList}>{renderList()}</NextFrame>
     </ScreenFrame>
   );
 }
