@@ -8,7 +8,7 @@ const DAY_FIRST_PATTERNS = {
   dayAndMonth: 'd\u00a0MMMM',
   fullDate: 'd MMMM yyyy',
   rangeStart: 'd\u00a0MMMM',
-  rangeEnd: 'd\u00a0MMMM yyyy',
+  rangeEnd: 'd\u00a0MMMM\u00a0yyyy',
   sameMonthRangeStart: 'd',
   crossYearRangeDate: 'd\u00a0MMM\u00a0yyyy',
   shortWeekdayDate: 'EEE d MMM',

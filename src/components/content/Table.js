@@ -7,10 +7,14 @@ import { RichText } from './RichText';
 
 /** The markup length above which a cell would wrap into a tall, narrow strip. */
 const MAX_COLUMN_CELL_LENGTH = 120;
+const WIDE_CHARACTERS = /[\u3000-\u9fff]/g;
+
+/** A Chinese or Japanese character is as wide as two Latin letters. */
+const isLongCell = (cell) => cell.replace(WIDE_CHARACTERS, '__').length > MAX_COLUMN_CELL_LENGTH;
 
 /** With long cells or in a single-column layout, the cells of each row stack, and one header names them in order. */
 export function Table({ columns, rows, tone }) {
-  const isStacked = useIsSingleColumn() || rows.flat().some((cell) => cell.length > MAX_COLUMN_CELL_LENGTH);
+  const isStacked = useIsSingleColumn() || rows.flat().some(isLongCell);
   const headers = isStacked ? [joinLabels(...columns)] : columns;
   const rowStyle = [styles.row, isStacked && styles.stackedRow];
   const cellStyle = !isStacked && styles.cell;

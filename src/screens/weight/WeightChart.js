@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
+import { useFontScale } from '../../components/windowLayout';
 import { SCRIPT_FONTS } from '../../constants/fonts';
 import { COLORS, SPACING, TEXT_VARIANTS, TONES } from '../../constants/theme';
 import { getLabelledIndexes, getWeightAxisRange } from '../../domain/weightChart';
@@ -11,13 +12,14 @@ import { useLogLabels } from '../me/useLogLabels';
 const CHART_OUTSET = 10;
 const WEIGHT_AXIS_WIDTH = 60;
 const DATE_LABEL_WIDTH = 64;
+const MAX_LABEL_SCALE = 1.2;
 const MAX_DOT_COUNT = 24;
 
 const SERIES = [{ yKey: 'kg', color: TONES.violet.color, strokeWidth: 3 }];
 const DOTS = { radius: 4 };
 const ACTIVE_DOT = { radius: 6, fill: 'series' };
 
-function createChartTheme(script) {
+function createChartTheme(script, labelScale) {
   return {
     background: COLORS.surface,
     plotBackground: COLORS.surface,
@@ -27,7 +29,7 @@ function createChartTheme(script) {
     mutedText: COLORS.secondaryText,
     typography: {
       fontFamily: SCRIPT_FONTS[script].faces.regular.fontFamily ?? 'sans-serif',
-      axisLabelSize: TEXT_VARIANTS.chip.fontSize,
+      axisLabelSize: TEXT_VARIANTS.chip.fontSize * labelScale,
     },
   };
 }
@@ -37,9 +39,14 @@ export function WeightChart({ points, height, selectedPoint, onSelect }) {
   const { t } = useTranslation();
   const { script, formatDate, formatNumber } = useLocale();
   const { getWeightLabel } = useLogLabels();
+  // SVG text does not follow the phone's font scale by itself.
+  const labelScale = Math.min(useFontScale(), MAX_LABEL_SCALE);
   const width = useWindowDimensions().width - 4 * SPACING.lg + 2 * CHART_OUTSET;
   // The library spaces labels by index, which lets them overlap on an uneven time axis.
-  const labelledIndexes = getLabelledIndexes(points, DATE_LABEL_WIDTH / (width - WEIGHT_AXIS_WIDTH));
+  const labelledIndexes = getLabelledIndexes(
+    points,
+    (DATE_LABEL_WIDTH * labelScale) / (width - WEIGHT_AXIS_WIDTH),
+  );
   const description = t(points.length === 1 ? 'me.weight.chart.point' : 'me.weight.chart.line', {
     firstWeight: getWeightLabel(points[0].kg),
     firstDate: formatDate(points[0].date, 'fullDate'),
@@ -61,7 +68,7 @@ export function WeightChart({ points, height, selectedPoint, onSelect }) {
         series={SERIES}
         width={width}
         height={height}
-        theme={createChartTheme(script)}
+        theme={createChartTheme(script, labelScale)}
         yDomain={getWeightAxisRange(points)}
         area
         showHorizontalGridLines
