@@ -8,9 +8,11 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 export const DAYS_PER_WEEK = 7;
 
-/** Returns the local midnight that starts `date`. */
-export function toLocalMidnight(date) {
-  return new Date(`${date}T00:00:00`);
+/** Returns the `Date` of a local date and `HH:mm` time. Engines have differed on the zone of such a string. */
+export function toLocalDateTime(date, time = '00:00') {
+  const [year, month, day] = date.split('-').map(Number);
+  const [hours, minutes] = time.split(':').map(Number);
+  return new Date(year, month - 1, day, hours, minutes);
 }
 
 /** Returns the local date of a `Date` or an ISO instant. */
@@ -25,16 +27,16 @@ export function toTimeString(instant) {
 
 /** Returns the ISO instant of a local date and time. A time that DST skips moves forward by the gap. */
 export function toInstant(date, time) {
-  return new Date(`${date}T${time}:00`).toISOString();
+  return toLocalDateTime(date, time).toISOString();
 }
 
 export function addDaysToDate(date, dayCount) {
-  return toDateString(addDays(toLocalMidnight(date), dayCount));
+  return toDateString(addDays(toLocalDateTime(date), dayCount));
 }
 
 /** Keeps the day number, or returns the month's last day if that number does not exist. */
 export function addMonthsToDate(date, monthCount) {
-  return toDateString(addMonths(toLocalMidnight(date), monthCount));
+  return toDateString(addMonths(toLocalDateTime(date), monthCount));
 }
 
 export function getFirstDateOfMonth(date) {
@@ -42,12 +44,12 @@ export function getFirstDateOfMonth(date) {
 }
 
 export function getLastDateOfMonth(date) {
-  return toDateString(endOfMonth(toLocalMidnight(date)));
+  return toDateString(endOfMonth(toLocalDateTime(date)));
 }
 
 /** Returns `endDate - startDate` in calendar days. */
 export function countDaysBetween(startDate, endDate) {
-  return differenceInCalendarDays(toLocalMidnight(endDate), toLocalMidnight(startDate));
+  return differenceInCalendarDays(toLocalDateTime(endDate), toLocalDateTime(startDate));
 }
 
 /** Orders dates, or keys that start with one, for `sort`. `localeCompare` would load a collator. */

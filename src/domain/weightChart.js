@@ -1,4 +1,4 @@
-import { toLocalMidnight } from './calendarDate';
+import { toLocalDateTime } from './calendarDate';
 
 const MAX_POINT_COUNT = 60;
 /** Without a margin, a change of a few hundred grams would fill the chart's height. */
@@ -24,7 +24,7 @@ function downsampleEntries(entries) {
 /** Returns at most `MAX_POINT_COUNT` of the newest-first `entries`, oldest first, each with a `Date` as `time`. */
 export function createChartPoints(entries) {
   return downsampleEntries(entries)
-    .map((entry) => ({ ...entry, time: toLocalMidnight(entry.date) }))
+    .map((entry) => ({ ...entry, time: toLocalDateTime(entry.date) }))
     .reverse();
 }
 

@@ -2,13 +2,14 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { lightFormat } from 'date-fns/lightFormat';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
+import { toLocalDateTime } from '../domain/calendarDate';
 
 /** Any day without a DST change: the picker edits a `Date`, of which only the time is used. */
 const REFERENCE_DATE = '2001-01-15';
 /** Makes the iOS wheel show 24 hours in Latin digits. */
 const IOS_PICKER_LOCALE = 'de-DE';
 
-const parseTime = (time) => new Date(`${REFERENCE_DATE}T${time}:00`);
+const parseTime = (time) => toLocalDateTime(REFERENCE_DATE, time);
 const formatTime = (date) => lightFormat(date, 'HH:mm');
 
 function IosTimePicker({ value, onChange }) {
