@@ -8,7 +8,7 @@ import { FIRST_TERM_WEEK, getGestationalAgeOnDate } from '../../domain/gestation
 import { useNextAppointment } from '../../store/appointmentStore';
 import { useToday } from '../../store/clockStore';
 import { useProfile } from '../../store/profileStore';
-import { AddAppointmentRow } from './NextAppointmentCard';
+import { AddAppointmentRow } from './AddAppointmentRow';
 
 /** Before this week, "Our baby is here" is offered in Settings only. From term it is at the top of Home. */
 const FIRST_BIRTH_SHORTCUT_WEEK = 32;
