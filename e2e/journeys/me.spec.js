@@ -144,14 +144,18 @@ for (const { logTitle, oldestDayLabel } of [
   });
 }
 
-test('a list survives a resize while it is still opening on a slow device', async ({ page }) => {
+test('a list does not crash on a resize while it opens on a slow device', async ({ page }) => {
   const app = await openApp(page, { scenario: 'typical' });
   await app.openTab('Me');
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
 
-  await app.press('Weight');
-  for (const height of [1100, 844, 1100]) await page.setViewportSize({ width: 390, height });
+  // A resize does not always fall inside the list's render, so the list opens several times.
+  for (let attempt = 0; attempt < 4; attempt += 1) {
+    await app.press('Weight');
+    for (const height of [1100, 844, 1100]) await page.setViewportSize({ width: 390, height });
 
-  await expect(app.getText('63.8 kg')).toBeVisible();
+    await expect(app.getText('63.8 kg')).toBeVisible();
+    await app.press('Back');
+  }
 });

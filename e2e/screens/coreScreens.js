@@ -64,6 +64,7 @@ export const CORE_SCREENS = [
     open: openTab('Plan'),
   })),
   { name: 'task', options: TYPICAL, open: openPartnerNotice },
+  { name: 'task-no-date', options: { scenario: 'noDate' }, open: openTask('medical', 'book-first-checkup') },
   {
     name: 'task-done',
     options: TYPICAL,

@@ -52,6 +52,15 @@ test.each(['week3', 'week43'])('scenario %s has no size comparison', async (scen
   expect(screen.queryByText('general estimate')).toBeNull();
 });
 
+test.each([
+  ['week40', 0],
+  ['pastDue', 1],
+])('scenario %s offers the past-due guidance %i times', async (scenario, expectedCount) => {
+  await launchApp({ scenario });
+
+  expect(screen.queryAllByText(/^Still pregnant\? That is common/)).toHaveLength(expectedCount);
+});
+
 test('the week notation is explained on tap', async () => {
   await launchApp({ scenario: 'week20' });
 
