@@ -43,5 +43,10 @@ export async function openPreviewDatabase({ storage, seedDatabase, isReadOnly })
     connection.run('PRAGMA query_only = ON');
     return createSqlJsDatabase(connection);
   }
-  return createSqlJsDatabase(connection, { onCommit: createDelayedSave(saveFile) });
+  // Each start sets a PRAGMA, which counts as a commit. An export resets `total_changes()`.
+  const saveChangedFile = () => {
+    const [[changeCount]] = connection.exec('SELECT total_changes()')[0].values;
+    if (changeCount > 0) saveFile();
+  };
+  return createSqlJsDatabase(connection, { onCommit: createDelayedSave(saveChangedFile) });
 }
