@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { memo, useDeferredValue } from 'react';
+import { useModulePreload } from '../components/useModulePreload';
 import { LocaleProvider, useLocale } from '../i18n/LocaleProvider';
 import { TabBar } from './TabBar';
-import { useModulePreload } from './useModulePreload';
 
 const Tab = createBottomTabNavigator();
 
@@ -13,6 +13,14 @@ const TAB_ROUTES = {
   Learn: () => require('../screens/learn/LearnScreen').LearnScreen,
   Me: () => require('../screens/me/MeScreen').MeScreen,
 };
+
+/** The large libraries that Home does not need, in the order in which users usually reach them. */
+const LIBRARY_LOADERS = [
+  () => require('@shopify/flash-list').FlashList,
+  () => require('react-native-calendars').Calendar,
+  () => require('../domain/appointmentSchema'),
+  () => require('formik').useFormik,
+];
 
 const Tabs = memo(function Tabs() {
   return (
@@ -28,7 +36,7 @@ export function TabNavigator() {
   const locale = useLocale();
   // The language changes in Settings, above the tabs, so the tabs follow after that screen has updated.
   const language = useDeferredValue(locale.language);
-  useModulePreload();
+  useModulePreload(LIBRARY_LOADERS);
 
   return (
     <LocaleProvider language={language} minHyphenatedLength={locale.minHyphenatedLength}>

@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { TabTitle } from '../../components/TabTitle';
+import { useModulePreload } from '../../components/useModulePreload';
 import { useMeSummaries } from './useMeSummaries';
 
 const TILES = [
@@ -20,9 +21,12 @@ const ROWS = [
   { routeName: 'Settings', titleKey: 'settings.title', icon: 'cog-outline', tone: 'grey' },
 ];
 
+const LIBRARY_LOADERS = [() => require('react-native-chart-kit/v2').LineChart];
+
 export function MeScreen({ navigation }) {
   const { t } = useTranslation();
   const summaries = useMeSummaries();
+  useModulePreload(LIBRARY_LOADERS);
 
   const getEntryProps = ({ routeName, titleKey, icon, tone }) => ({
     icon,

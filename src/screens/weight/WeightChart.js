@@ -8,6 +8,7 @@ import { getLabelledIndexes, getWeightAxisRange } from '../../domain/weightChart
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useLogLabels } from '../me/useLogLabels';
 
+const CHART_HEIGHT = 190;
 /** The chart reaches into the card's padding, because it brings a margin of its own. */
 const CHART_OUTSET = 10;
 const WEIGHT_AXIS_WIDTH = 60;
@@ -35,7 +36,7 @@ function createChartTheme(script, labelScale) {
 }
 
 /** The line through `points` on a time axis, which runs left to right in every language. */
-export function WeightChart({ points, height, selectedPoint, onSelect }) {
+export function WeightChart({ points, selectedPoint, onSelect }) {
   const { t } = useTranslation();
   const { script, formatDate, formatNumber } = useLocale();
   const { getWeightLabel } = useLogLabels();
@@ -67,7 +68,7 @@ export function WeightChart({ points, height, selectedPoint, onSelect }) {
         xKey="time"
         series={SERIES}
         width={width}
-        height={height}
+        height={CHART_HEIGHT}
         theme={createChartTheme(script, labelScale)}
         yDomain={getWeightAxisRange(points)}
         area

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { useHasPainted } from '../../components/useHasPainted';
 import { SPACING } from '../../constants/theme';
 import { createChartPoints } from '../../domain/weightChart';
 import { joinLabels } from '../../i18n/formats';
@@ -12,14 +11,11 @@ import { useLocale } from '../../i18n/LocaleProvider';
 import { useLogLabels } from '../me/useLogLabels';
 import { WeightChart } from './WeightChart';
 
-const CHART_HEIGHT = 190;
-
 /** The chart of at least one of `entries`, headed by the tapped entry or else the latest. */
 export function WeightChartCard({ entries }) {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
   const { getDayLabel, getWeekLabel } = useLogLabels();
-  const hasPainted = useHasPainted();
   const points = useMemo(() => createChartPoints(entries), [entries]);
   const [tappedPoint, setTappedPoint] = useState(null);
   const point = points.includes(tappedPoint) ? tappedPoint : points.at(-1);
@@ -44,16 +40,7 @@ export function WeightChartCard({ entries }) {
         </View>
         <Chip label={t('me.noAssessment')} />
       </View>
-      <View style={styles.chart}>
-        {hasPainted && (
-          <WeightChart
-            points={points}
-            height={CHART_HEIGHT}
-            selectedPoint={point}
-            onSelect={setTappedPoint}
-          />
-        )}
-      </View>
+      <WeightChart points={points} selectedPoint={point} onSelect={setTappedPoint} />
       {points.length > 1 && (
         <AppText variant="caption" color="secondary" isCentered>
           {t('me.weight.chart.hint')}
@@ -65,7 +52,6 @@ export function WeightChartCard({ entries }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
-  chart: { height: CHART_HEIGHT },
   header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
   reading: { flexGrow: 1, flexBasis: 140 },
   weight: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
