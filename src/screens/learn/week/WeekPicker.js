@@ -12,14 +12,12 @@ const OPTION_SIZE = 48;
 const OPTION_GAP = SPACING.sm;
 const EDGE_PADDING = SPACING.lg;
 
-function WeekOption({ week, isSelected, isCurrent, onPress }) {
-  const { t } = useTranslation();
-
+function WeekOption({ week, label, isSelected, isCurrent, onPress }) {
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={t(isCurrent ? 'learn.week.currentLabel' : 'learn.week.label', { week })}
+      aria-label={label}
       onPress={onPress}
       style={[styles.option, isCurrent && styles.currentOption, isSelected && styles.selectedOption]}
     >
@@ -73,6 +71,7 @@ export function WeekPicker({ selectedWeek, currentWeek, onSelect }) {
           <WeekOption
             key={week}
             week={week}
+            label={t(week === currentWeek ? 'learn.week.currentLabel' : 'learn.week.label', { week })}
             isSelected={week === selectedWeek}
             isCurrent={week === currentWeek}
             onPress={() => onSelect(week)}
