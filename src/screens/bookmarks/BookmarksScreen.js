@@ -22,9 +22,10 @@ export function BookmarksScreen({ navigation }) {
   return (
     <ListScreen
       title={t('learn.bookmarks.title')}
+      initialItemCount={9}
       data={visibleBookmarks}
-      renderItem={({ item, index }) => (
-        <GroupedRow isFirst={index === 0} isLast={index === visibleBookmarks.length - 1}>
+      renderItem={({ item }) => (
+        <GroupedRow isFirst={item === visibleBookmarks[0]} isLast={item === visibleBookmarks.at(-1)}>
           <BookmarkRow bookmark={item} />
         </GroupedRow>
       )}

@@ -27,6 +27,7 @@ export function PhrasesScreen() {
   return (
     <ListScreen
       title={t('learn.sections.phrases.title')}
+      initialItemCount={6}
       data={items}
       getItemType={getSectionItemType}
       renderItem={({ item }) => <SectionListItem item={item} renderRow={renderPhrase} />}

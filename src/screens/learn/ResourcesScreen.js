@@ -23,6 +23,7 @@ export function ResourcesScreen() {
   return (
     <ListScreen
       title={t('learn.sections.resources.title')}
+      initialItemCount={6}
       data={items}
       getItemType={getSectionItemType}
       renderItem={({ item }) => <SectionListItem item={item} renderRow={renderResource} />}

@@ -44,6 +44,7 @@ export function LicencesScreen() {
   return (
     <ListScreen
       title={t('settings.licences.title')}
+      initialItemCount={11}
       data={items}
       getItemType={getSectionItemType}
       renderItem={({ item }) => <SectionListItem item={item} renderRow={renderRow} />}

@@ -21,7 +21,7 @@ export function StoriesScreen({ navigation }) {
   );
 
   return (
-    <ListScreen title={t('me.stories.title')} data={stories} renderItem={renderStory}>
+    <ListScreen title={t('me.stories.title')} initialItemCount={3} data={stories} renderItem={renderStory}>
       <AppText variant="small" color="secondary" isCentered>
         {t('me.stories.introduction')}
       </AppText>

@@ -46,6 +46,7 @@ export function VoicesScreen() {
   return (
     <ListScreen
       title={t('me.voices.title')}
+      initialItemCount={8}
       data={isRecording ? [] : flattenSections([section])}
       getItemType={getSectionItemType}
       renderItem={renderItem}

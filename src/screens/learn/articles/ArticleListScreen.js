@@ -22,7 +22,12 @@ export function ArticleListScreen({ route }) {
   const articles = useRecords('articles').filter((article) => article.section === section);
 
   return (
-    <ListScreen title={t(`learn.sections.${section}.title`)} data={articles} renderItem={renderArticle}>
+    <ListScreen
+      title={t(`learn.sections.${section}.title`)}
+      initialItemCount={5}
+      data={articles}
+      renderItem={renderArticle}
+    >
       <SectionIntro section={section} />
     </ListScreen>
   );

@@ -33,6 +33,7 @@ export function FoodsScreen({ navigation }) {
       title={t('learn.sections.food.title')}
       query={query}
       onChangeQuery={setQuery}
+      initialItemCount={6}
       data={results ? flattenResults(results, t) : items}
       getItemType={getSectionItemType}
       renderItem={({ item }) => <SectionListItem item={item} renderRow={renderFood} />}

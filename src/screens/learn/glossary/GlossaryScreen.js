@@ -21,6 +21,7 @@ export function GlossaryScreen() {
       title={t('learn.sections.glossary.title')}
       query={query}
       onChangeQuery={setQuery}
+      initialItemCount={5}
       data={results?.map(({ record }) => record) ?? terms}
       renderItem={renderTerm}
       ListEmptyComponent={<NoResults query={query} isFiltered />}

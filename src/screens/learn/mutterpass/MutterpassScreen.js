@@ -12,7 +12,12 @@ export function MutterpassScreen() {
   const sections = useRecords('mutterpass');
 
   return (
-    <ListScreen title={t('learn.sections.mutterpass.title')} data={sections} renderItem={renderPage}>
+    <ListScreen
+      title={t('learn.sections.mutterpass.title')}
+      initialItemCount={2}
+      data={sections}
+      renderItem={renderPage}
+    >
       <SectionIntro section="mutterpass" />
       <Footnote icon="information-outline">{t('learn.mutterpass.note')}</Footnote>
     </ListScreen>
