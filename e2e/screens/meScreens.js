@@ -73,6 +73,11 @@ export const ME_SCREENS = [
   { name: 'story', options: EMPTY, open: openStory },
   { name: 'story-no-voice', options: EMPTY, open: runSteps(openStory, pressKeys('me.stories.readToMe')) },
   {
+    name: 'story-microphone-denied',
+    options: { ...EMPTY, fault: 'microphoneDenied' },
+    open: runSteps(openStory, pressKeys('me.stories.record')),
+  },
+  {
     name: 'story-recording',
     options: EMPTY,
     open: runSteps(openStory, pressKeys('me.stories.record'), waitForAudio),

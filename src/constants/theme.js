@@ -22,12 +22,12 @@ export const TONES = {
   green: { color: '#177150', tint: '#DFF5EB' },
   amber: { color: '#935600', tint: '#FFF0D4' },
   grey: { color: '#5A6480', tint: '#EFF1F7' },
-  // The exception: it is used only on its tint and on `NIGHT_COLORS.background`.
+  // The exception: it is used only on its tint and on the backgrounds of `NIGHT_COLORS`.
   night: { color: '#F6DFAE', tint: '#2B325A' },
 };
 
 /** The story view. The night sky picture fades to `background`. */
-export const NIGHT_COLORS = { background: '#161B33', text: '#CDD1E6' };
+export const NIGHT_COLORS = { background: '#161B33', sheet: '#20264A', text: '#CDD1E6' };
 
 export const STORY_FONT_SIZES = { minimum: 16, initial: 19, maximum: 31, step: 3, lineHeightFactor: 1.65 };
 

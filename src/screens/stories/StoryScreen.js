@@ -54,9 +54,10 @@ export function StoryScreen({ route }) {
   return (
     <NightFrame headerAction={<TextSizeButtons />} footer={footer}>
       <StoryText story={story} currentIndex={narration.currentIndex} />
-      {problem && <RecordingProblemDialog problem={problem} onClose={dismissProblem} />}
+      {problem && <RecordingProblemDialog isNight problem={problem} onClose={dismissProblem} />}
       {narration.isVoiceMissing && (
         <Dialog
+          isNight
           title={t('me.stories.noVoice.title')}
           message={t('me.stories.noVoice.message')}
           onClose={narration.dismissVoiceNotice}

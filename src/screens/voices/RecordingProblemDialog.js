@@ -8,7 +8,7 @@ import { useServices } from '../../context/ServicesContext';
 import { SPOT_IMAGES } from '../../data/illustrations/spotImages';
 
 /** Explains why there is no recording. `problem` is 'denied', 'noStorage', 'failed' or 'empty'. */
-export function RecordingProblemDialog({ problem, onClose }) {
+export function RecordingProblemDialog({ problem, isNight, onClose }) {
   const { t } = useTranslation();
   const { linkOpener } = useServices();
 
@@ -18,13 +18,18 @@ export function RecordingProblemDialog({ problem, onClose }) {
   }
 
   return (
-    <Dialog title={t(`me.voices.problems.${problem}.title`)} onClose={onClose}>
+    <Dialog title={t(`me.voices.problems.${problem}.title`)} isNight={isNight} onClose={onClose}>
       <Illustration source={SPOT_IMAGES.microphoneOff} size={120} style={styles.illustration} />
-      <AppText color="secondary" isCentered>
+      <AppText color={isNight ? 'night' : 'secondary'} isCentered>
         {t(`me.voices.problems.${problem}.message`)}
       </AppText>
       {problem === 'denied' && (
-        <Button icon="cog-outline" label={t('common.openSettings')} onPress={openSettings} />
+        <Button
+          {...(isNight && { variant: 'secondary', tone: 'night' })}
+          icon="cog-outline"
+          label={t('common.openSettings')}
+          onPress={openSettings}
+        />
       )}
     </Dialog>
   );
