@@ -8,6 +8,9 @@ const DISABLED_SCROLL_ANCHORING = { disabled: true };
 /** How far beyond the viewport rows are rendered, in points. */
 const DRAW_DISTANCE = 150;
 
+/** FlashList measures its first rows in batches, and each batch costs a layout pass. */
+const FIRST_LAYOUT_PROPS = { initialDrawBatchSize: 4 };
+
 const HEADER_ONLY_PROPS = { data: [], ListFooterComponent: null, onEndReached: null };
 
 const getItemId = (item) => item.id;
@@ -34,6 +37,7 @@ export function ItemList({ data, initialItemCount, renderItem, ListEmptyComponen
       renderItem={renderItem}
       keyExtractor={getItemId}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_LAYOUT_PROPS}
       maintainVisibleContentPosition={DISABLED_SCROLL_ANCHORING}
       ListHeaderComponent={header}
       ListEmptyComponent={data.length === 0 ? ListEmptyComponent : null}
