@@ -20,7 +20,14 @@ const getItemId = (item) => item.id;
  * are part of FlashList's header, which needs one layout pass where its rows need three. The other items are
  * virtualized and follow one frame later. `renderItem` receives `{ item }`; the remaining props go to FlashList.
  */
-export function ItemList({ data, initialItemCount, renderItem, ListEmptyComponent, children, ...listProps }) {
+export function ItemList({
+  data,
+  initialItemCount = 0,
+  renderItem,
+  ListEmptyComponent,
+  children,
+  ...listProps
+}) {
   const virtualizedItems = data.slice(initialItemCount);
   const header = (
     <>

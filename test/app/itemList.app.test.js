@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { ItemList } from '../../src/components/ItemList';
 
-function createList(ids) {
+function createList(ids, propOverrides) {
   return (
     <ItemList
       initialItemCount={2}
@@ -10,6 +10,7 @@ function createList(ids) {
       renderItem={({ item }) => <Text>{item.id}</Text>}
       ListEmptyComponent={<Text>empty</Text>}
       ListFooterComponent={<Text>footer</Text>}
+      {...propOverrides}
     />
   );
 }
@@ -30,8 +31,15 @@ test('the other items and the footer follow in the next frame', async () => {
   expect(getTexts()).toEqual(['a', 'b', 'c', 'd', 'footer']);
 });
 
-test('the first paint of a short list is complete and has no empty state', () => {
+test('the first paint of a short list is complete', () => {
   render(createList(['a', 'b']));
+
+  expect(getTexts()).toEqual(['a', 'b', 'footer']);
+});
+
+test('a list without an initialItemCount shows each item once', async () => {
+  render(createList(['a', 'b'], { initialItemCount: undefined }));
+  await waitForNextFrame();
 
   expect(getTexts()).toEqual(['a', 'b', 'footer']);
 });

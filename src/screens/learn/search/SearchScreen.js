@@ -45,7 +45,6 @@ export function SearchScreen({ route }) {
       query={query}
       onChangeQuery={setQuery}
       autoFocus={!route.params?.query}
-      initialItemCount={0}
       data={items}
       getItemType={getItemType}
       renderItem={renderItem}
